@@ -1,0 +1,81 @@
+import { displayName } from './names';
+import { emailKey, normalizeName, phoneDigits, phoneKey } from './normalize';
+import type { Card, Contact } from './types';
+
+/** A contact's id, with enough beside it to find the person when the id changes. */
+export interface PersonRef {
+  contactId: string;
+  recordIds: string[];
+  name: string;
+  /** Normalized phones and emails. */
+  keys: string[];
+}
+
+const refName = (card: Card) => normalizeName(displayName(card));
+
+const refKeys = (card: Card) =>
+  [
+    ...card.phones.map(({ number }) => phoneKey(number) ?? phoneDigits(number)),
+    ...card.emails.map(({ address }) => emailKey(address)),
+  ].filter(Boolean);
+
+export const refTo = (contact: Contact): PersonRef => ({
+  contactId: contact.id,
+  recordIds: contact.records.map(record => record.id),
+  name: refName(contact),
+  keys: refKeys(contact),
+});
+
+function indexBy(
+  contacts: Iterable<Contact>,
+  keysOf: (contact: Contact) => string[],
+) {
+  const index = new Map<string, Contact[]>();
+  for (const contact of contacts) {
+    for (const key of keysOf(contact)) {
+      const sharing = index.get(key);
+      if (sharing) sharing.push(contact);
+      else index.set(key, [contact]);
+    }
+  }
+  return index;
+}
+
+/** Finds whom a reference means in today's address book, or nobody. */
+export function createPersonFinder(byId: ReadonlyMap<string, Contact>) {
+  // Built on first need: on most days every id still holds.
+  let byRecord: Map<string, Contact[]> | undefined;
+  let byName: Map<string, Contact[]> | undefined;
+
+  const sharedKeys = (ref: PersonRef, contact: Contact) =>
+    refKeys(contact).filter(key => ref.keys.includes(key)).length;
+  const resembles = (ref: PersonRef, contact: Contact) =>
+    refName(contact) === ref.name || sharedKeys(ref, contact) > 0;
+
+  function holderOfRecords({ contactId, recordIds }: PersonRef) {
+    const sameId = byId.get(contactId);
+    if (sameId?.records.some(({ id }) => recordIds.includes(id))) return sameId;
+    byRecord ??= indexBy(byId.values(), c => c.records.map(({ id }) => id));
+    return recordIds.flatMap(id => byRecord?.get(id) ?? []).at(0);
+  }
+
+  // A name alone could be a namesake, and a number alone someone on the same line.
+  function sameDetails(ref: PersonRef) {
+    byName ??= indexBy(byId.values(), contact => [refName(contact)]);
+    const namesakes = byName.get(ref.name) ?? [];
+    if (ref.keys.length === 0) {
+      return namesakes.find(c => ref.name !== '' && refKeys(c).length === 0);
+    }
+    return namesakes
+      .filter(contact => sharedKeys(ref, contact) > 0)
+      .sort((a, b) => sharedKeys(ref, b) - sharedKeys(ref, a))
+      .at(0);
+  }
+
+  return (ref: PersonRef): Contact | undefined => {
+    const holder = holderOfRecords(ref);
+    if (holder && resembles(ref, holder)) return holder;
+    // Android numbers its records afresh after a reset, so an id can be reused.
+    return sameDetails(ref) ?? holder;
+  };
+}
