@@ -1,0 +1,63 @@
+import { Problem } from '../domain/problem';
+
+// A phone wakes timers once a frame, so much shorter slices would mostly wait.
+const SLICE_MS = 24;
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export interface JobOptions {
+  signal?: AbortSignal;
+  onProgress?(progress: Progress): void;
+}
+
+/**
+ * Keeps a long job from freezing the screen. `await pace()` between steps lets
+ * the screen draw when a slice is used up, and throws `cancelled` after an abort.
+ */
+export function createPacer(signal?: AbortSignal) {
+  let sliceStart = Date.now();
+  return function pace(): Promise<void> | undefined {
+    if (signal?.aborted) throw new Problem('cancelled');
+    if (Date.now() - sliceStart < SLICE_MS) return undefined;
+    return new Promise(resolve => {
+      setTimeout(() => {
+        sliceStart = Date.now();
+        resolve();
+      }, 0);
+    });
+  };
+}
+
+/** Runs a pure generator in slices. It should yield every few milliseconds. */
+export async function runPaced<Result>(
+  steps: Generator<Progress | void, Result>,
+  { signal, onProgress }: JobOptions = {},
+): Promise<Result> {
+  const pace = createPacer(signal);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    const pause = pace();
+    if (!pause) continue;
+    if (step.value) onProgress?.(step.value);
+    await pause;
+  }
+}
+
+/** Like `map`, for lists so long that one go would freeze the screen. */
+export async function mapPaced<Item, Result>(
+  items: Iterable<Item>,
+  convert: (item: Item) => Result,
+  signal?: AbortSignal,
+): Promise<Result[]> {
+  const pace = createPacer(signal);
+  const results: Result[] = [];
+  for (const item of items) {
+    const pause = results.push(convert(item)) % 32 === 0 && pace();
+    if (pause) await pause;
+  }
+  return results;
+}
