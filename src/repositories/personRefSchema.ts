@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import type { PersonRef } from '../domain/contact/personRef';
+
+export const personRefSchema = z.object({
+  contactId: z.string(),
+  recordIds: z.array(z.string()),
+  name: z.string(),
+  keys: z.array(z.string()),
+}) satisfies z.ZodType<PersonRef>;
