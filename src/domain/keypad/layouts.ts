@@ -44,7 +44,7 @@ const ARABIC = fromTwo(
 );
 const ARABIC_EXTRAS = fromTwo(
   'پ', // 2
-  'ؤئ', // 3
+  'ؤئى', // 3
   '', // 4
   'ژ', // 5
   'چ', // 6
