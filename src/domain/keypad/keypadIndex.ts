@@ -2,18 +2,17 @@ import { displayName } from '../contact/names';
 import { phoneDigits } from '../contact/normalize';
 import type { Card } from '../contact/types';
 import {
-  addNumbers,
   addRunOnTerms,
   addTerm,
   COST,
-  emptyEntry,
-  needleFor,
+  entryWithNumbers,
   type Entry,
 } from '../search/entry';
 import { createEntryIndex } from '../search/entryIndex';
 import { hasUnspacedName, otherNames } from '../search/otherNames';
 import { derivePerCard } from '../search/perCard';
 import { chineseReading, type Pinyin } from '../search/pinyin';
+import { needleFor } from '../search/query';
 import {
   findLetters,
   markNumber,
@@ -48,7 +47,7 @@ function namesOf(card: Card, pinyin: Pinyin | undefined): Reading[] {
 }
 
 function entryOf(card: Card, pinyin: Pinyin | undefined): Entry {
-  const entry = emptyEntry();
+  const entry = entryWithNumbers(card);
   const names = namesOf(card, pinyin).map(name => wordsOf(name, keysFor));
   names.forEach((words, i) => {
     if (i === 0) addRunOnTerms(entry, words, COST.nameStart, COST.namePart);
@@ -57,7 +56,6 @@ function entryOf(card: Card, pinyin: Pinyin | undefined): Entry {
   names.flatMap(initialled).forEach(words => {
     if (words.length > 1) addTerm(entry, initialsOf(words), COST.initials);
   });
-  addNumbers(entry, card);
   return entry;
 }
 
@@ -83,7 +81,7 @@ function markKeys(card: Card, digits: string, pinyin?: Pinyin): Match {
     name: [],
     detail:
       others.find(other => other.ranges.length > 0) ??
-      markNumber(card, needleFor(digits, false)),
+      markNumber(card, needleFor(digits)),
   };
 }
 
@@ -97,7 +95,7 @@ export function* buildKeypadIndex(
   return {
     find(dialled, favorites) {
       const digits = phoneDigits(dialled);
-      return digits ? rank([needleFor(digits, false)], favorites) : [];
+      return digits ? rank([needleFor(digits)], favorites) : [];
     },
     mark: (card, dialled) => markKeys(card, phoneDigits(dialled), pinyin),
   };

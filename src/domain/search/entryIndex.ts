@@ -1,100 +1,136 @@
-import { costOf, NO_MATCH, type Entry, type Needle } from './entry';
+import { COST, type Entry, type Term } from './entry';
+import type { Needle } from './query';
 
-/** Always ascending. */
-type Positions = readonly number[];
-
-function union(a: Positions, b: Positions): Positions {
-  if (a.length === 0) return b;
-  const all: number[] = [];
-  let next = 0;
-  for (let i = 0; i < a.length; i++) {
-    while (next < b.length && b[next] < a[i]) all.push(b[next++]);
-    if (next < b.length && b[next] === a[i]) next++;
-    all.push(a[i]);
-  }
-  return all.concat(b.slice(next));
-}
+/** By position, what each entry costs for one typed word; 0 where it does not match. */
+type Costs = Uint8Array;
 
 /**
- * Finds the texts that contain a string. It keeps the trail of the word being
- * typed: one more letter sifts only the last result, and a backspace nothing.
+ * One text a card, joined. Hermes scans one long string many times faster than
+ * it makes a call for each card.
  */
-function createSieve(texts: readonly string[], everyone: Positions) {
-  const trail = [{ sought: '', holders: everyone }];
-  return (sought: string): Positions => {
-    while (!sought.includes(trail[0].sought)) trail.shift();
-    const wider = trail[0].holders;
-    if (trail[0].sought === sought) return wider;
-    const holders: number[] = [];
-    for (let i = 0, count = wider.length; i < count; i++) {
-      if (texts[wider[i]].indexOf(sought) >= 0) holders.push(wider[i]);
+function createHaystack() {
+  const texts: string[] = [];
+  const ends: number[] = [];
+  let length = 0;
+  let joined: string | undefined;
+  return {
+    add(text: string) {
+      texts.push(text);
+      ends.push((length += text.length));
+    },
+    price(sought: string, cost: number, costs: Costs) {
+      const all = (joined ??= texts.join(''));
+      let position = 0;
+      let at = all.indexOf(sought);
+      while (at >= 0) {
+        while (ends[position] <= at) position++;
+        costs[position] = cost;
+        at = all.indexOf(sought, ends[position]);
+      }
+    },
+  };
+}
+
+interface Shelf {
+  terms: Term[];
+  positions: number[];
+}
+
+/** Terms shelved by their first two letters, so a short word compares no text. */
+function createShelves() {
+  const byOpening = new Map<string, Shelf>();
+  const byInitial = new Map<string, Shelf[]>();
+
+  function shelfFor(opening: string): Shelf {
+    let shelf = byOpening.get(opening);
+    if (!shelf) {
+      byOpening.set(opening, (shelf = { terms: [], positions: [] }));
+      const siblings = byInitial.get(opening[0]);
+      if (siblings) siblings.push(shelf);
+      else byInitial.set(opening[0], [shelf]);
     }
-    trail.unshift({ sought, holders });
-    return holders;
+    return shelf;
+  }
+
+  function priceShelf({ terms, positions }: Shelf, word: string, costs: Costs) {
+    const { length } = word;
+    // A lone letter is a beginning, even where a card has it as an initial.
+    const wholeLength = length > 1 ? length : -1;
+    for (let i = 0, count = terms.length; i < count; i++) {
+      const term = terms[i];
+      if (length > 2 && !term.letters.startsWith(word)) continue;
+      const cost =
+        term.wordLength === wholeLength
+          ? term.cost
+          : term.cost + COST.unfinished;
+      const known = costs[positions[i]];
+      if (known === 0 || cost < known) costs[positions[i]] = cost;
+    }
+  }
+
+  return {
+    add(term: Term, position: number) {
+      const shelf = shelfFor(term.letters.slice(0, 2));
+      shelf.terms.push(term);
+      shelf.positions.push(position);
+    },
+    price(word: string, costs: Costs) {
+      const shelves = byInitial.get(word) ?? [byOpening.get(word.slice(0, 2))];
+      shelves.forEach(shelf => shelf && priceShelf(shelf, word, costs));
+    },
   };
 }
 
 /** The index behind both search and the keypad. Add every entry, then `rank`. */
 export function createEntryIndex() {
-  const entries: Entry[] = [];
-  const everyone: number[] = [];
-  const insides: string[] = [];
-  const numbers: string[] = [];
-  const byOpening = new Map<string, number[]>();
-  const siftInsides = createSieve(insides, everyone);
-  const siftNumbers = createSieve(numbers, everyone);
-
-  function file(opening: string, position: number) {
-    const filed = byOpening.get(opening);
-    if (!filed) byOpening.set(opening, [position]);
-    else if (filed[filed.length - 1] !== position) filed.push(position);
-  }
+  const shelves = createShelves();
+  const insides = createHaystack();
+  const numbers = createHaystack();
+  let size = 0;
 
   function add(entry: Entry) {
-    const position = entries.push(entry) - 1;
-    everyone.push(position);
-    insides.push(entry.inside);
-    numbers.push(entry.numbers);
-    for (let i = 0; i < entry.openings.length; i++) {
-      file(entry.openings[i], position);
-      file(entry.openings[i][0], position);
+    entry.terms.forEach(term => shelves.add(term, size));
+    insides.add(entry.inside);
+    numbers.add(entry.numbers);
+    size++;
+  }
+
+  // The dearest kind of match goes first, so that a cheaper one replaces it.
+  function costsFor({ word, anywhere, lastDigits }: Needle): Costs {
+    const costs = new Uint8Array(size);
+    if (lastDigits && lastDigits !== word) {
+      numbers.price(lastDigits, COST.numberEnd, costs);
     }
+    if (anywhere) insides.price(word, COST.inside, costs);
+    if (lastDigits) numbers.price(word, COST.number, costs);
+    shelves.price(word, costs);
+    return costs;
   }
 
-  function candidatesFor({ word, inside, digits }: Needle): Positions {
-    // Nearly every number holds any one digit.
-    if (digits?.length === 1) return everyone;
-    let found: Positions = byOpening.get(word.slice(0, 2)) ?? [];
-    if (inside) found = union(found, siftInsides(inside));
-    if (digits) found = union(found, siftNumbers(digits));
-    return found;
-  }
-
-  /** The entries that match every needle: `preferred` ones, then by cost, then in order. */
+  /** The positions that match every needle: `preferred` ones, then by cost, then in order. */
   function rank(
     needles: readonly Needle[],
     preferred: readonly number[] = [],
   ): number[] {
-    if (needles.length === 0) return everyone.slice();
-    const candidates = candidatesFor(
-      needles.find(needle => needle.inside) ?? needles[0],
-    );
-    const isPreferred = new Uint8Array(entries.length);
+    const count = size;
+    const [first = new Uint8Array(count).fill(1), ...others] =
+      needles.map(costsFor);
+    const isPreferred = new Uint8Array(count);
     preferred.forEach(position => (isPreferred[position] = 1));
     const preferredByCost: number[][] = [];
-    const othersByCost: number[][] = [];
-    for (let i = 0, count = candidates.length; i < count; i++) {
-      const position = candidates[i];
-      let total = 0;
-      for (let n = needles.length - 1; n >= 0 && total !== NO_MATCH; n--) {
-        const cost = costOf(entries[position], needles[n]);
-        total = cost === NO_MATCH ? NO_MATCH : total + cost;
+    const restByCost: number[][] = [];
+    for (let position = 0; position < count; position++) {
+      let total = first[position];
+      if (total === 0) continue;
+      for (let n = 0; total > 0 && n < others.length; n++) {
+        const cost = others[n][position];
+        total = cost && total + cost;
       }
-      if (total === NO_MATCH) continue;
-      const byCost = isPreferred[position] ? preferredByCost : othersByCost;
+      if (total === 0) continue;
+      const byCost = isPreferred[position] ? preferredByCost : restByCost;
       (byCost[total] ??= []).push(position);
     }
-    const tiers = preferredByCost.concat(othersByCost).filter(Boolean);
+    const tiers = preferredByCost.concat(restByCost).filter(Boolean);
     return ([] as number[]).concat(...tiers);
   }
 

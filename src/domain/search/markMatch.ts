@@ -1,6 +1,6 @@
 import { displayName, isFamilyNameFirst } from '../contact/names';
 import type { Card } from '../contact/types';
-import type { Needle } from './entry';
+import type { Needle } from './query';
 import { otherNames } from './otherNames';
 import { chineseReading, type Pinyin } from './pinyin';
 import {
@@ -18,8 +18,8 @@ function markText(
   byInitials = false,
 ) {
   const words = wordsOf(reading, fold);
-  const found = needles.map(({ word, inside }) => {
-    const letters = findLetters(words, word, inside !== undefined);
+  const found = needles.map(({ word, anywhere }) => {
+    const letters = findLetters(words, word, anywhere);
     return letters.length === 0 &&
       byInitials &&
       initialsOf(words).startsWith(word)

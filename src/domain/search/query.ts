@@ -1,4 +1,4 @@
-import { needleFor, type Needle } from './entry';
+import { phoneKey } from '../contact/normalize';
 import { fold, wordsOf } from './spelling';
 
 const WORD_BREAKS = /[\s,;、，،]+/;
@@ -6,6 +6,22 @@ const WORD_BREAKS = /[\s,;、，،]+/;
 // or Han character is a syllable, and those scripts leave no gaps.
 const FEWEST_LETTERS_INSIDE = 3;
 const UNSPACED_SCRIPT = /[\u2600-\udfff]/;
+const DIGITS = /^\d+$/;
+
+/** One typed word, folded. */
+export interface Needle {
+  word: string;
+  /** It may also match in the middle of a word. */
+  anywhere: boolean;
+  /** For digits: the last nine, so that a country code need not have been saved. */
+  lastDigits?: string;
+}
+
+export const needleFor = (word: string, anywhere = false): Needle => ({
+  word,
+  anywhere,
+  lastDigits: DIGITS.test(word) ? (phoneKey(word) ?? word) : undefined,
+});
 
 /** The words of a query. Digits with nothing else are one number, however spaced. */
 export function parseQuery(query: string): Needle[] {
@@ -14,7 +30,7 @@ export function parseQuery(query: string): Needle[] {
     .map(text => wordsOf({ text }, fold).join(''))
     .filter(Boolean);
   const joined = words.join('');
-  return (/^\d+$/.test(joined) ? [joined] : words).map(word =>
+  return (DIGITS.test(joined) ? [joined] : words).map(word =>
     needleFor(
       word,
       word.length >= FEWEST_LETTERS_INSIDE || UNSPACED_SCRIPT.test(word),

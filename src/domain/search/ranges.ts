@@ -1,6 +1,6 @@
 import { phoneDigits } from '../contact/normalize';
 import type { Card, Phone } from '../contact/types';
-import type { Needle } from './entry';
+import type { Needle } from './query';
 import { GAP, lettersAt, type Reading, type Speller } from './spelling';
 
 /** UTF-16 offsets in the shown text. `end` is not included. */
@@ -74,10 +74,10 @@ const digitOrGap: Speller = char => phoneDigits(char) || GAP;
 /** The first of the card's numbers that holds the typed digits, and where. */
 export function markNumber(
   { phones }: Card,
-  { word, digits }: Needle,
+  { word, lastDigits }: Needle,
 ): MarkedText | undefined {
-  if (!digits) return undefined;
-  for (const typed of [word, digits, word.replace(/^0+/, '')]) {
+  if (!lastDigits) return undefined;
+  for (const typed of [word, lastDigits, word.replace(/^0+/, '')]) {
     const phone = phones.find(p => phoneDigits(p.number).includes(typed));
     if (!phone) continue;
     const text = phone.number;

@@ -82,7 +82,7 @@ test.each([
   ['two letters inside a word mean nothing', 'ui'],
   ['a word does not run from one field into the next', 'ruizacme'],
   ['digits do not run from one number into the next', '2255'],
-  ['the end of an address does not make a first letter match', 'e'],
+  ['one letter does not match the domain of an address', 'm'],
 ])('%s', async (_, query) => {
   const ana = person('Ana', 'Ruiz', {
     company: 'Acme',

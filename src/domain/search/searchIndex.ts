@@ -1,11 +1,10 @@
 import { displayName, isFamilyNameFirst } from '../contact/names';
 import type { Card } from '../contact/types';
 import {
-  addNumbers,
   addRunOnTerms,
   addTerm,
   COST,
-  emptyEntry,
+  entryWithNumbers,
   type Entry,
 } from './entry';
 import { createEntryIndex } from './entryIndex';
@@ -34,7 +33,7 @@ function addText(entry: Entry, text: string, cost: number, laterCost = cost) {
 }
 
 function entryOf(card: Card, pinyin: Pinyin | undefined): Entry {
-  const entry = emptyEntry();
+  const entry = entryWithNumbers(card);
   const name = displayName(card);
   const written = addText(entry, name, COST.nameStart, COST.namePart);
   otherNames(card, name).forEach(text => addText(entry, text, COST.otherName));
@@ -49,13 +48,12 @@ function entryOf(card: Card, pinyin: Pinyin | undefined): Entry {
 
   if (card.company) addText(entry, card.company, COST.company);
   card.emails.forEach(({ address }) => {
-    const words = wordsOf({ text: address }, fold);
-    entry.inside += words.join('') + ' ';
-    // Otherwise "c" would find everyone at a .com.
-    if (words.length > 2) words.pop();
-    words.forEach(word => addTerm(entry, word, COST.email, word.length));
+    entry.inside += wordsOf({ text: address }, fold).join('') + ' ';
+    // The domain starts no word, or "g" would find everyone at Gmail.
+    wordsOf({ text: address.split('@')[0] }, fold).forEach(word =>
+      addTerm(entry, word, COST.email, word.length),
+    );
   });
-  addNumbers(entry, card);
   return entry;
 }
 
