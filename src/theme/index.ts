@@ -1,0 +1,3 @@
+export type { ColorName, Tone } from './palettes';
+export * from './theme';
+export * from './tokens';
