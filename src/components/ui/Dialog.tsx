@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import NativeDialog from 'react-native-dialog';
+import { GUTTER, makeStyles, radius, space, type Tone } from '../../theme';
+import { IconBadge, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+const WIDEST = 360;
+
+interface DialogProps {
+  visible: boolean;
+  onClose(): void;
+  icon?: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  buttons: ReactNode;
+}
+
+/** A question in the middle of the screen. `useAsk` serves those without a field. */
+export function Dialog({
+  visible,
+  onClose,
+  icon,
+  tone,
+  title,
+  message,
+  children,
+  buttons,
+}: DialogProps) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const size = {
+    width: Math.min(WIDEST, width - space.xl),
+    maxHeight: height - 2 * space.xxl,
+  };
+  return (
+    <NativeDialog.Container
+      visible={visible}
+      aria-label={title}
+      onBackdropPress={onClose}
+      onRequestClose={onClose}
+      blurComponentIOS={<View />}
+      headerStyle={styles.noHeader}
+      contentStyle={{ ...styles.box, ...size }}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {icon && <IconBadge name={icon} tone={tone} size={48} />}
+        <Text role="heading" preset="heading">
+          {title}
+        </Text>
+        {message !== undefined && <Text color="secondary">{message}</Text>}
+        {children}
+        <Stack style={styles.buttons}>{buttons}</Stack>
+      </ScrollView>
+    </NativeDialog.Container>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  box: {
+    minWidth: 0,
+    margin: 0,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: radius.xl,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    boxShadow: shadows.raised,
+  },
+  noHeader: { margin: 0 },
+  content: { gap: GUTTER, padding: 20 },
+  buttons: { marginTop: space.xs },
+}));

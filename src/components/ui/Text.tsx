@@ -1,0 +1,37 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { makeStyles, typePresets, useTheme, type ColorName } from '../../theme';
+
+export interface TextProps extends NativeTextProps {
+  preset?: keyof typeof typePresets;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+}
+
+/** All text. It aligns with the layout, whichever script it is in. */
+export function Text({
+  preset = 'body',
+  color = 'text',
+  align = 'start',
+  style,
+  ...props
+}: TextProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[styles[preset], styles[align], { color: colors[color] }, style]}
+    />
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  ...typePresets,
+  start: { textAlign: 'start', maxWidth: '100%' },
+  center: { textAlign: 'center', maxWidth: '100%' },
+  end: { textAlign: 'end', maxWidth: '100%' },
+}));

@@ -1,0 +1,32 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: a button by default, dimmed when pressed or disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

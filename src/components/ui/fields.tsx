@@ -1,0 +1,137 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import {
+  fonts,
+  GUTTER,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+  typePresets,
+  useTheme,
+} from '../../theme';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+type InputProps = Omit<ComponentProps<typeof TextInput>, 'style'> & {
+  /** A button inside the field, at its end. */
+  trailing?: ReactNode;
+};
+
+function Input({
+  icon,
+  invalid,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps & { icon?: IconName; invalid?: boolean }) {
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
+    >
+      {icon && <Icon name={icon} color="muted" />}
+      <TextInput
+        autoCorrect={false}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        {...props}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={styles.input}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export type TextFieldProps = InputProps & { label: string; error?: string };
+
+export function TextField({ label, error, ...props }: TextFieldProps) {
+  return (
+    <Stack gap={space.xs}>
+      <Text aria-hidden preset="label" color="secondary">
+        {label}
+      </Text>
+      <Input aria-label={label} invalid={error !== undefined} {...props} />
+      {error !== undefined && (
+        <Text role="alert" preset="detail" color="danger">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText(text: string): void;
+  placeholder?: string;
+}
+
+export function SearchField({ placeholder, ...props }: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      {...props}
+      role="searchbox"
+      icon="search-outline"
+      aria-label={t('common.search')}
+      placeholder={placeholder ?? t('common.search')}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label={t('common.clearSearch')}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, rtl }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: GUTTER,
+    borderRadius: radius.lg,
+    backgroundColor: colors.inset,
+  },
+  focused: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  invalid: { boxShadow: `inset 0 0 0 2px ${colors.danger}` },
+  input: {
+    ...fonts.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingVertical: 0,
+    paddingStart: 0,
+    paddingEnd: space.sm,
+    color: colors.text,
+    fontSize: typePresets.body.fontSize,
+    // Unlike Text, an input takes its sides literally.
+    textAlign: rtl ? 'right' : 'left',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

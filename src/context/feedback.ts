@@ -1,0 +1,33 @@
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { createContext, type ReactNode } from 'react';
+import type { Tone } from '../theme';
+
+export interface Toast {
+  message: string;
+  failure?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export interface Question {
+  icon?: IoniconsIconName;
+  /** `danger` also makes the confirming button red. */
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** A summary of what is about to happen. */
+  details?: ReactNode;
+  confirm: string;
+  /** "Cancel" by default. */
+  decline?: string;
+}
+
+export const ToastContext = createContext<(toast: Toast) => void>(() => {});
+
+/** A screen tells how much of its bottom a toast must stay clear of. */
+export const ToastClearanceContext = createContext<(points: number) => void>(
+  () => {},
+);
+
+export const AskContext = createContext<
+  (question: Question) => Promise<boolean>
+>(async () => false);
