@@ -1,0 +1,90 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType } from 'react';
+import { CrashGuard } from '../components/CrashGuard';
+import { useBook } from '../hooks/useCore';
+import { cloudScreens } from '../screens/account/cloud/routes';
+import { DamagedRecordsPrompt } from '../screens/account/DamagedRecordsPrompt';
+import { PermissionScreen } from '../screens/account/PermissionScreen';
+import { RestartPrompt } from '../screens/account/RestartPrompt';
+import { settingsScreens } from '../screens/account/routes';
+import { contactScreens } from '../screens/contacts/routes';
+import { favoriteScreens } from '../screens/favorites/routes';
+import { groupScreens } from '../screens/groups/routes';
+import { FirstBackupOffer } from '../screens/tools/backups/FirstBackupOffer';
+import { backupScreens } from '../screens/tools/backups/routes';
+import { InterruptedBatchPrompt } from '../screens/tools/batches/InterruptedBatchPrompt';
+import { batchScreens } from '../screens/tools/batches/routes';
+import { cleanupScreens } from '../screens/tools/cleanup/routes';
+import { OpenedFileListener } from '../screens/tools/restore/OpenedFileListener';
+import { restoreScreens } from '../screens/tools/restore/routes';
+import { canRead } from '../store/bookStore';
+import { useTheme } from '../theme';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS = Object.entries({
+  Tabs,
+  ...favoriteScreens,
+  ...contactScreens,
+  ...groupScreens,
+  ...backupScreens,
+  ...restoreScreens,
+  ...cleanupScreens,
+  ...batchScreens,
+  ...cloudScreens,
+  ...settingsScreens,
+}) as [string, ComponentType][];
+
+/** Without access to contacts, the permission screen is the only one there is. */
+export function RootNavigator() {
+  const { colors, dark, rtl } = useTheme();
+  const hasAccess = useBook(book => canRead(book.access));
+  const [ready, setReady] = useState(false);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        ...colors,
+        primary: colors.accent,
+        card: colors.background,
+        notification: colors.danger,
+      },
+    }),
+    [colors, dark],
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={rtl ? 'rtl' : 'ltr'}
+      onReady={() => setReady(true)}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, title: 'Tidykin' }}
+          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        >
+          {hasAccess ? (
+            SCREENS.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))
+          ) : (
+            <Stack.Screen name="Permission" component={PermissionScreen} />
+          )}
+        </Stack.Navigator>
+        <RestartPrompt />
+        {ready && hasAccess && (
+          <>
+            <DamagedRecordsPrompt />
+            <InterruptedBatchPrompt />
+            <FirstBackupOffer />
+            <OpenedFileListener />
+          </>
+        )}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+import type {} from '../../../navigation/routes';
+
+declare module '../../../navigation/routes' {
+  interface Routes {
+    CloudBackups: undefined;
+  }
+}
+
+// UNBUILT: list each screen here under its route name, and drop the empty import.
+export const cloudScreens = {};

@@ -1,0 +1,4 @@
+import type {} from '../../navigation/routes';
+
+// UNBUILT: list each screen here under its route name, and drop the empty import.
+export const favoriteScreens = {};

@@ -1,0 +1,11 @@
+import type {} from '../../../navigation/routes';
+
+declare module '../../../navigation/routes' {
+  interface Routes {
+    Move: { contactId: string } | undefined;
+    RecentChanges: undefined;
+  }
+}
+
+// UNBUILT: list each screen here under its route name, and drop the empty import.
+export const batchScreens = {};
