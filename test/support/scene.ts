@@ -1,0 +1,97 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { PHONE_WINDOW } from './chromium';
+import { expect, test } from './fixtures';
+import type { PhoneDriver } from './phoneDriver';
+
+const SMALL_PHONE = { width: 320, height: 640 };
+
+const LOOKS = {
+  en: { language: 'en', schemes: ['light', 'dark'] },
+  he: { language: 'he' },
+  ar: { language: 'ar' },
+  ja: { language: 'ja' },
+  'de-320': { language: 'de', viewport: SMALL_PHONE },
+  'ru-320': { language: 'ru', viewport: SMALL_PHONE },
+  large: { language: 'en', textScale: 2 },
+};
+
+const askedLooks = (process.env.LOOKS ?? 'en,he').split(',');
+
+/** A browser has no text size setting, so this enlarges the app's type styles. */
+function scaleText(factor: number) {
+  const { cssRules } = (
+    document.getElementById('react-native-stylesheet') as HTMLStyleElement
+  ).sheet!;
+  const rules = [...cssRules].flatMap(rule =>
+    'style' in rule ? rule : [...(rule.cssRules ?? [])],
+  );
+  for (const { style } of rules) {
+    for (const property of ['font-size', 'line-height']) {
+      const size = style?.getPropertyValue(property);
+      // Tab labels, which are the smallest, do not scale on a phone either.
+      if (size?.endsWith('px') && parseFloat(size) > 11)
+        style.setProperty(property, `calc(${size} * var(--scale, ${factor}))`);
+    }
+  }
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        node => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`,
+      ),
+    );
+  expect.soft(serious, `axe on ${name}`).toEqual([]);
+}
+
+/**
+ * A walk through some screens, which calls `capture` at each state worth a look.
+ * `npm test` runs axe on every capture; `npm run screenshots` saves a picture of it.
+ */
+export function scene(
+  title: string,
+  walk: (
+    phone: PhoneDriver,
+    capture: (name: string) => Promise<void>,
+  ) => Promise<void>,
+) {
+  for (const lookName of askedLooks) {
+    const {
+      language,
+      schemes = ['light'],
+      viewport = PHONE_WINDOW.viewport,
+      textScale,
+    } = LOOKS[lookName];
+    test.describe(() => {
+      test.use({
+        viewport,
+        phoneDefaults: { system: { languageTags: [language] } },
+      });
+      test(`${title} @${lookName}`, async ({ phone, page }, { project }) => {
+        test.slow();
+        await walk(phone, async name => {
+          if (textScale) await page.evaluate(scaleText, textScale);
+          // Lets sheets, dialogs and photos arrive.
+          await page.waitForTimeout(450);
+          for (const colorScheme of schemes) {
+            await page.emulateMedia({ colorScheme });
+            await expect(page.locator('body.dark')).toHaveCount(
+              colorScheme === 'dark' ? 1 : 0,
+            );
+            const label = `${name}.${lookName === 'en' ? colorScheme : lookName}`;
+            if (project.name === 'screenshots')
+              await page.screenshot({ path: `screenshots/${label}.png` });
+            else await checkAccessibility(page, label);
+          }
+        });
+      });
+    });
+  }
+}
