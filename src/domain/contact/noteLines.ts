@@ -10,11 +10,12 @@ export type NoteValues = Record<TextField | 'name', string> & {
 const listed = (parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join(', ');
 
-const line = (caption: string, label: Label, value: string) =>
+/** A line for a value that the model has no field for at all. */
+export const captionedLine = (caption: string, label: Label, value: string) =>
   `${label ? `${caption} (${label})` : caption}: ${value}`;
 
 const captioned = (caption: string) => (text: string) =>
-  line(caption, '', text);
+  captionedLine(caption, '', text);
 
 const padded = (number: number, width: number) =>
   String(number).padStart(width, '0');
@@ -45,9 +46,9 @@ const WRITERS: {
   jobTitle: captioned('Job title'),
   note: text => text,
   isCompany: () => 'Kind: company',
-  birthday: date => line('Birthday', '', isoDate(date)),
+  birthday: date => captionedLine('Birthday', '', isoDate(date)),
   calendarBirthday: date =>
-    line(
+    captionedLine(
       'Birthday',
       date.calendar,
       listed([
@@ -56,22 +57,22 @@ const WRITERS: {
         date.era !== undefined && `era ${date.era}`,
       ]),
     ),
-  phones: ({ label, number }) => line('Phone', label, number),
-  emails: ({ label, address }) => line('Email', label, address),
+  phones: ({ label, number }) => captionedLine('Phone', label, number),
+  emails: ({ label, address }) => captionedLine('Email', label, address),
   addresses: address =>
-    line(
+    captionedLine(
       'Address',
       address.label,
       listed([addressText(address), address.countryCode]),
     ),
-  urls: ({ label, url }) => line('Website', label, url),
-  dates: ({ label, date }) => line('Date', label, isoDate(date)),
-  relations: ({ label, name }) => line('Relation', label, name),
+  urls: ({ label, url }) => captionedLine('Website', label, url),
+  dates: ({ label, date }) => captionedLine('Date', label, isoDate(date)),
+  relations: ({ label, name }) => captionedLine('Relation', label, name),
   messaging: ({ label, service, username }) =>
-    line(service || 'Messaging', label, username),
+    captionedLine(service || 'Messaging', label, username),
   socialProfiles: ({ label, service, username, url, userId }) =>
-    line(service || 'Profile', label, listed([username, url, userId])),
-  extras: ({ name, value }) => line(name, '', value),
+    captionedLine(service || 'Profile', label, listed([username, url, userId])),
+  extras: ({ name, value }) => captionedLine(name, '', value),
 };
 
 /** An address on one line, from its smallest part to its country. */

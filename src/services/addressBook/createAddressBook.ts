@@ -1,0 +1,141 @@
+import type { Card, Photo } from '../../domain/contact/types';
+import { Problem } from '../../domain/problem';
+import type { PhonePlatform } from '../Device';
+import type { AddressBook, WriteOperation } from './AddressBook';
+import type {
+  AddressBookPort,
+  AddressBookSystem,
+  PhoneMapping,
+  PreparedWrite,
+} from './AddressBookPort';
+import { androidMapping } from './android/androidMapping';
+import { iosMapping } from './ios/iosMapping';
+import { rebaseCard } from './rebaseCard';
+
+// Maps within a frame or two on Hermes, and is far below SQLite's 999 variables a query.
+const PAGE_SIZE = 200;
+
+function* pagesOf(ids: readonly string[]) {
+  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
+    yield ids.slice(start, start + PAGE_SIZE);
+  }
+}
+
+const pictureOf = (photo?: Photo) =>
+  photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
+
+interface Parts {
+  platform: PhonePlatform;
+  port: AddressBookPort;
+  system: AddressBookSystem;
+}
+
+export function createAddressBook({
+  platform,
+  port,
+  system,
+}: Parts): AddressBook {
+  const mapping: PhoneMapping =
+    platform === 'ios' ? iosMapping : androidMapping;
+
+  async function getAccess() {
+    const access = await port.getAccess();
+    if (access !== 'notGranted') return access;
+    return (await system.wasAccessRefused()) ? 'denied' : 'undetermined';
+  }
+
+  // Linked records must come in the same order each time: the first one's name shows.
+  async function readPage(ids: readonly string[]) {
+    const records = (await port.readRecords(ids)).map(mapping.toRecord);
+    const byId = new Map(records.map(record => [record.id, record]));
+    return ids.flatMap(id => byId.get(id) ?? []);
+  }
+
+  function fit(card: Card): Card {
+    const fitted = mapping.fit(card);
+    return card.photo ? { ...fitted, photo: card.photo } : fitted;
+  }
+
+  async function bytesOf(photo: Photo) {
+    if (photo.kind === 'inline') return photo.base64;
+    const base64 = await port.readPhoto(photo.recordId);
+    if (!base64) throw new Error(`The photo of ${photo.recordId} is gone`);
+    return base64;
+  }
+
+  async function prepare(
+    operation: WriteOperation,
+  ): Promise<PreparedWrite<object>> {
+    if (operation.type === 'delete') return operation;
+    const wanted = fit(operation.card);
+    if (operation.type === 'create') {
+      const photo = wanted.photo && (await bytesOf(wanted.photo));
+      return { ...operation, card: wanted, photo };
+    }
+    const { record } = operation;
+    const [current] = await port.readRecords([record.id]);
+    if (!current) throw new Error(`The record ${record.id} is gone`);
+    const held = mapping.toRecord(current).card;
+    const card = rebaseCard(record.card, wanted, held);
+    if (pictureOf(card.photo) === pictureOf(held.photo)) {
+      return { type: 'update', current, card };
+    }
+    const photo = card.photo ? await bytesOf(card.photo) : null;
+    return { type: 'update', current, card, photo };
+  }
+
+  return {
+    getAccess,
+    async requestAccess() {
+      await system.promptForAccess();
+      return getAccess();
+    },
+    canAccessNotes: () => port.canAccessNotes(),
+    listContainers: async () =>
+      (await port.listContainers()).map(mapping.toContainer),
+    async readAll(onPage) {
+      const ids = await port.listRecordIds();
+      const read = new Set<string>();
+      for (const page of pagesOf(ids)) {
+        const records = await readPage(page);
+        for (const { id } of records) read.add(id);
+        await onPage(records, ids.length);
+      }
+      if (read.size === ids.length) return;
+      // A record may be missing only because it was deleted during the read.
+      const remaining = await port.listRecordIds();
+      if (remaining.some(id => !read.has(id))) throw new Problem('shortRead');
+    },
+    async readRecords(recordIds) {
+      const ids = new Set<string>();
+      for (const page of pagesOf(recordIds)) {
+        for (const id of await port.listLinkedIds(page)) ids.add(id);
+      }
+      const records = [];
+      for (const page of pagesOf([...ids]))
+        records.push(...(await readPage(page)));
+      if (records.length < ids.size) throw new Problem('shortRead');
+      return records;
+    },
+    readPhoto: async recordId => (await port.readPhoto(recordId)) ?? undefined,
+    thumbnailUri: async contact =>
+      contact.photo && system.thumbnailUri(contact),
+    fit,
+    async apply(operations) {
+      if (operations.length === 0) return [];
+      try {
+        return await mapping.write(
+          port,
+          await Promise.all(operations.map(prepare)),
+        );
+      } catch (cause) {
+        throw new Problem('writeFailed', {}, { cause });
+      }
+    },
+    onChange(listener) {
+      const subscription = port.onChange(listener);
+      return () => subscription.remove();
+    },
+    openSystemForm: contact => system.openForm(contact),
+  };
+}
