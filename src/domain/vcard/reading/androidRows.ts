@@ -1,0 +1,43 @@
+import type { Label } from '../../contact/labels';
+import { parseDate } from '../dates';
+import { add, keepAsExtra, type PropertyReader } from './draft';
+import { partsOf } from './property';
+import { appendText } from './textFields';
+
+// By the TYPE numbers of ContactsContract.CommonDataKinds.Event and Relation. 0 is custom.
+const EVENT_LABELS: Label[] = ['', 'anniversary', 'other', 'Birthday'];
+const RELATION_LABELS: Label[] = [
+  '',
+  'assistant',
+  'brother',
+  'child',
+  'Domestic partner',
+  'father',
+  'friend',
+  'manager',
+  'mother',
+  'parent',
+  'partner',
+  'Referred by',
+  'relative',
+  'sister',
+  'spouse',
+];
+
+/** Android exports the rows that vCard 2.1 lacks as their kind and their columns. */
+export const readAndroidRow: PropertyReader = (draft, property) => {
+  const [mimeType, ...columns] = partsOf(property);
+  const [value = '', type, custom = ''] = columns;
+  const kind = mimeType.replace('vnd.android.cursor.item/', '');
+  const date = kind === 'contact_event' && parseDate(value);
+  if (kind === 'nickname') {
+    appendText(draft, 'nickname', value);
+  } else if (date) {
+    add(draft, 'dates', { label: EVENT_LABELS[Number(type)] || custom, date });
+  } else if (kind === 'relation' && value) {
+    const label = RELATION_LABELS[Number(type)] || custom;
+    add(draft, 'relations', { label, name: value });
+  } else if (columns.some(Boolean)) {
+    keepAsExtra(draft, property, [kind, ...columns].filter(Boolean).join(', '));
+  }
+};

@@ -1,0 +1,54 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import {
+  isomorphicDecode,
+  isomorphicEncode,
+  normalizeEncoding,
+  TextDecoder,
+} from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { Problem } from '../../problem';
+
+// V8 keeps a slice of this length or more as a view into the string it came from.
+const SHORTEST_VIEW = 13;
+
+/** A copy of a slice, so that keeping it does not keep its whole chunk of the file. */
+export const detach = (slice: string) =>
+  slice.length < SHORTEST_VIEW ? slice : (' ' + slice).slice(1);
+
+export const undoQuotedPrintable = (text: string) =>
+  text.replace(/=([0-9a-f]{2})/gi, (_, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+
+/** Text that is not base64 after all stays as it is. */
+export function undoBase64(text: string) {
+  try {
+    return isomorphicDecode(fromBase64(text.replace(/\s+/g, '')));
+  } catch {
+    return text;
+  }
+}
+
+// The Encoding Standard files the charsets that it will not decode under "replacement".
+const isKnown = (charset: string) =>
+  (normalizeEncoding(charset) ?? 'replacement') !== 'replacement';
+
+/** Bytes that the charset lacks become U+FFFD. */
+export const decodeLeniently = (bytes: string, charset = 'utf-8') =>
+  new TextDecoder(charset).decode(isomorphicEncode(bytes));
+
+/** The text of a string of bytes, or undefined if they are not in this charset. */
+export function decodeStrictly(bytes: string, charset?: string) {
+  if (charset !== undefined && !isKnown(charset)) {
+    throw new Problem('vcardUnknownCharset', { charset: charset.slice(0, 40) });
+  }
+  try {
+    return charset === undefined
+      ? utf8toString(isomorphicEncode(bytes))
+      : new TextDecoder(charset, { fatal: true }).decode(
+          isomorphicEncode(bytes),
+        );
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,85 @@
+import type { ListField, TextField } from '../../contact/card';
+import type { Label } from '../../contact/labels';
+import type { Marks } from '../../contact/marks';
+import type { Card } from '../../contact/types';
+import { labelFromText } from '../labels';
+import type { CardAccount, Notice } from '../types';
+import { textOf, type Property } from './property';
+
+/** A card while its properties are being read. */
+export interface Draft {
+  card: Card;
+  position: number;
+  notices: Notice[];
+  marks: Marks | undefined;
+  accounts: CardAccount[] | undefined;
+  /** Properties that describe another of their group, by `GROUP.NAME`. */
+  companions: Map<string, Property> | undefined;
+}
+
+export type PropertyReader = (draft: Draft, property: Property) => void;
+export type PropertyReaders = Record<string, PropertyReader>;
+
+export function add<Field extends ListField>(
+  { card }: Draft,
+  field: Field,
+  item: Card[Field][number],
+) {
+  const lists = card as unknown as Record<Field, unknown[]>;
+  // An empty list is shared between cards.
+  if (lists[field].length === 0) lists[field] = [item];
+  else lists[field].push(item);
+}
+
+export const notify = (draft: Draft, kind: Notice['kind'], about: Property) =>
+  void draft.notices.push({ kind, property: about.head.name });
+
+export const companionOf = (draft: Draft, { head }: Property, name: string) =>
+  head.group ? draft.companions?.get(`${head.group}.${name}`) : undefined;
+
+/** The label in the X-ABLabel of the property's group, if there is one. */
+export function groupLabel(draft: Draft, property: Property) {
+  const label = companionOf(draft, property, 'X-ABLABEL');
+  if (!label) return undefined;
+  const text = textOf(label);
+  return label.head.exactValue === undefined ? labelFromText(text) : text;
+}
+
+export const labelOf = (draft: Draft, property: Property): Label =>
+  (property.head.group && groupLabel(draft, property)) || property.head.label;
+
+export function keepAsExtra(
+  draft: Draft,
+  property: Property,
+  text = textOf(property),
+) {
+  const label = groupLabel(draft, property);
+  const value = label ? `${label}: ${text}` : text;
+  add(draft, 'extras', { name: property.head.name, value });
+}
+
+/** Fills fields that belong together. If they hold other text, this becomes an extra. */
+export function fill(
+  draft: Draft,
+  property: Property,
+  fields: readonly TextField[],
+  parts: string[],
+) {
+  const { card } = draft;
+  if (parts.length > fields.length) {
+    parts.push(
+      parts
+        .splice(fields.length - 1)
+        .filter(Boolean)
+        .join(', '),
+    );
+  }
+  for (let i = 0; i < parts.length; i++) {
+    if (parts[i] && (card[fields[i]] ?? parts[i]) !== parts[i]) {
+      return keepAsExtra(draft, property, parts.filter(Boolean).join(', '));
+    }
+  }
+  for (let i = 0; i < parts.length; i++) {
+    if (parts[i]) card[fields[i]] = parts[i];
+  }
+}

@@ -1,0 +1,119 @@
+import type { Label } from '../../contact/labels';
+import { unescapeParameter } from '../escaping';
+import { labelFromTypes } from '../labels';
+import { cardTooLarge, MAX_CARD_VALUES } from '../limits';
+import { EXACT } from '../ownNames';
+import { decodeLeniently, detach, undoQuotedPrintable } from './decoding';
+
+/** What stands before a property's colon, such as `item1.TEL;TYPE=CELL`. */
+export interface Head {
+  /** With the colon. */
+  length: number;
+  /** Upper case, like the name and the names of parameters. '' for none. */
+  group: string;
+  name: string;
+  types: readonly string[];
+  parameters: ReadonlyMap<string, string>;
+  /** The label that the types stand for. */
+  label: Label;
+  encoding: 'base64' | 'quotedPrintable' | undefined;
+  charset: string | undefined;
+  exactValue: string | undefined;
+}
+
+const NAME = /^(?:([\w.-]+)\.)?([\w-]+)[ \t]*(?=[;:])/;
+const BARE_ENCODING = /^(b|base64|quoted-printable|[78]bit)$/i;
+// Android's form for a label of the user's own that is not plain letters.
+const CUSTOM_TYPE =
+  /^X-CUSTOM\((?:CHARSET=[^,]*,)?(?:ENCODING=[^,]*,)?(.*)\)$/i;
+const ENCODINGS = new Map<string | undefined, Head['encoding']>([
+  ['B', 'base64'],
+  ['BASE64', 'base64'],
+  ['QUOTED-PRINTABLE', 'quotedPrintable'],
+]);
+const MOST_REMEMBERED = 2000;
+const LONGEST_REMEMBERED = 120;
+
+const parameterText = (bytes: string) =>
+  unescapeParameter(
+    (/[\x80-\xff]/.test(bytes) ? decodeLeniently(bytes) : bytes).trim(),
+  );
+
+/** The parameters from `start` to the first colon outside quotes, and where that is. */
+function scanParameters(line: string, start: number) {
+  const parameters: string[] = [];
+  const marks = /[;:]|[=,]"[^"]*"/g;
+  let end = start;
+  marks.lastIndex = start + 1;
+  while (line[end] !== ':') {
+    const mark = marks.exec(line);
+    if (!mark) return undefined;
+    if (mark[0].length > 1) continue;
+    if (parameters.push(line.slice(end + 1, mark.index)) > MAX_CARD_VALUES) {
+      throw cardTooLarge();
+    }
+    end = mark.index;
+  }
+  return { parameters, end };
+}
+
+function parseHead(line: string): Head | undefined {
+  const named = NAME.exec(line);
+  const scanned = named && scanParameters(line, named[0].length);
+  if (!scanned) return undefined;
+
+  const types: string[] = [];
+  const parameters = new Map<string, string>();
+  for (const parameter of scanned.parameters.map(detach)) {
+    const custom = CUSTOM_TYPE.exec(parameter);
+    const equals = parameter.indexOf('=');
+    const key =
+      equals < 0 ? '' : parameter.slice(0, equals).trim().toUpperCase();
+    const value = parameter.slice(equals + 1).replace(/"/g, '');
+    if (custom) {
+      types.push(undoQuotedPrintable(custom[1]));
+    } else if (key === '' && BARE_ENCODING.test(value.trim())) {
+      parameters.set('ENCODING', value.trim());
+    } else if (key === '' || key === 'TYPE') {
+      for (const type of value.split(',', MAX_CARD_VALUES + 1))
+        types.push(type);
+      if (types.length > MAX_CARD_VALUES) throw cardTooLarge();
+    } else {
+      parameters.set(key, parameterText(value));
+    }
+  }
+  const typeTexts = types.map(parameterText).filter(Boolean);
+  return {
+    length: scanned.end + 1,
+    group: detach(named[1] ?? '').toUpperCase(),
+    name: detach(named[2]).toUpperCase(),
+    types: typeTexts,
+    parameters,
+    label: labelFromTypes(typeTexts),
+    encoding: ENCODINGS.get(parameters.get('ENCODING')?.toUpperCase()),
+    charset: parameters.get('CHARSET') || undefined,
+    exactValue: parameters.get(EXACT),
+  };
+}
+
+/**
+ * Gives a line's head, or undefined if the line is no property. A file repeats a
+ * few dozen heads thousands of times, so each is parsed once.
+ */
+export function createHeadParser() {
+  const known = new Map<string, Head>();
+  return (line: string): Head | undefined => {
+    const colon = line.indexOf(':');
+    if (colon < 0) return undefined;
+    if (colon > LONGEST_REMEMBERED) return parseHead(line);
+    const text = line.slice(0, colon);
+    let head = known.get(text);
+    if (head) return head;
+    head = parseHead(line);
+    if (head?.length === colon + 1) {
+      if (known.size === MOST_REMEMBERED) known.clear();
+      known.set(detach(text), head);
+    }
+    return head;
+  };
+}

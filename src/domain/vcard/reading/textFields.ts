@@ -1,0 +1,72 @@
+import type { TextField } from '../../contact/card';
+import {
+  fill,
+  keepAsExtra,
+  type Draft,
+  type PropertyReader,
+  type PropertyReaders,
+} from './draft';
+import { partsOf, textOf } from './property';
+
+const structured =
+  (...fields: TextField[]): PropertyReader =>
+  (draft, property) =>
+    fill(draft, property, fields, partsOf(property));
+
+function single(field: TextField): PropertyReader {
+  const fields = [field];
+  return (draft, property) => fill(draft, property, fields, [textOf(property)]);
+}
+
+export function appendText(
+  { card }: Draft,
+  field: 'nickname' | 'note',
+  text: string,
+) {
+  const before = card[field];
+  if (text === '' || text === before) return;
+  const separator = field === 'note' ? '\n' : ', ';
+  card[field] = before === undefined ? text : before + separator + text;
+}
+
+const readKind: PropertyReader = (draft, property) => {
+  const kind = textOf(property);
+  if (/^(company|org)/i.test(kind)) draft.card.isCompany = true;
+  else if (!/^(person|individual)$/i.test(kind)) keepAsExtra(draft, property);
+};
+
+const readPhoneticName = structured(
+  'phoneticFamilyName',
+  'phoneticGivenName',
+  'phoneticMiddleName',
+);
+
+export const TEXT_READERS: PropertyReaders = {
+  N: structured(
+    'familyName',
+    'givenName',
+    'middleName',
+    'namePrefix',
+    'nameSuffix',
+  ),
+  ORG: structured('company', 'department'),
+  TITLE: single('jobTitle'),
+  NICKNAME: (draft, property) =>
+    appendText(draft, 'nickname', textOf(property)),
+  NOTE: (draft, property) => appendText(draft, 'note', textOf(property)),
+  KIND: readKind,
+  // Japanese phones keep the reading of the name here.
+  SOUND: (draft, property) =>
+    property.head.types.some(type => /^X-IRMC-N$/i.test(type))
+      ? readPhoneticName(draft, property)
+      : keepAsExtra(draft, property),
+  'X-ABSHOWAS': readKind,
+  'X-ADDRESSBOOKSERVER-KIND': readKind,
+  'X-DEPARTMENT': single('department'),
+  'X-MAIDENNAME': single('previousFamilyName'),
+  'X-NICKNAME': single('nickname'),
+  'X-PHONETIC-FIRST-NAME': single('phoneticGivenName'),
+  'X-PHONETIC-MIDDLE-NAME': single('phoneticMiddleName'),
+  'X-PHONETIC-LAST-NAME': single('phoneticFamilyName'),
+  'X-PHONETIC-ORG': single('phoneticCompany'),
+};
