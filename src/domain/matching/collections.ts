@@ -1,0 +1,62 @@
+export function addTo<Key, Item>(
+  lists: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+) {
+  const list = lists.get(key);
+  if (!list) lists.set(key, [item]);
+  // A card may hold one number twice.
+  else if (list[list.length - 1] !== item) list.push(item);
+}
+
+export function indexBy<Key, Item>(
+  items: Iterable<Item>,
+  keysOf: (item: Item) => Iterable<Key>,
+) {
+  const index = new Map<Key, Item[]>();
+  for (const item of items) {
+    for (const key of keysOf(item)) addTo(index, key, item);
+  }
+  return index;
+}
+
+export const pairsOf = <Item>(items: readonly Item[]) =>
+  items.flatMap((a, i) => items.slice(i + 1).map((b): [Item, Item] => [a, b]));
+
+export function some<Item>(
+  items: Iterable<Item>,
+  test: (item: Item) => boolean,
+) {
+  for (const item of items) if (test(item)) return true;
+  return false;
+}
+
+/** Takes the time of the smaller set. */
+export const inBoth = <Item>(
+  a: ReadonlySet<Item>,
+  b: ReadonlySet<Item>,
+): Item[] =>
+  a.size > b.size ? inBoth(b, a) : [...a].filter(item => b.has(item));
+
+/** Disjoint sets of the numbers below `size`. A set's root is its lowest number. */
+export function createUnionFind(size: number) {
+  const parents = new Int32Array(size);
+  for (let i = 0; i < size; i++) parents[i] = i;
+
+  function find(member: number) {
+    let at = member;
+    while (parents[at] !== at) at = parents[at] = parents[parents[at]];
+    return at;
+  }
+
+  /** False when the two were in one set already. */
+  function unite(a: number, b: number) {
+    const rootA = find(a);
+    const rootB = find(b);
+    if (rootA < rootB) parents[rootB] = rootA;
+    else parents[rootA] = rootB;
+    return rootA !== rootB;
+  }
+
+  return { find, unite };
+}

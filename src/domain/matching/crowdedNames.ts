@@ -1,0 +1,77 @@
+import { addTo } from './collections';
+import { visit, type Steps } from './steps';
+
+/**
+ * Names go by their positions. Each of `others` is similar to `name` and to the
+ * rest of `others`, so that one of them is enough to join the set.
+ */
+export type OnSimilar = (name: number, others: readonly number[]) => void;
+
+/** No normalized name holds a line break. */
+const ANY_LETTER = '\n';
+/** A long name has hundreds of patterns. */
+const NAMES_PER_STEP = 16;
+
+const blank = (text: string, at: number) =>
+  text.slice(0, at) + ANY_LETTER + text.slice(at + 1);
+
+const drop = (text: string, at: number) =>
+  text.slice(0, at) + text.slice(at + 1);
+
+/**
+ * Finds the similar names among `crowded` without comparing any two: every 김 with
+ * a two-syllable given name is similar to every other, so the pairs are quadratic.
+ * Two names are within two edits just when blanking or dropping letters gives
+ * both the same pattern.
+ */
+export function matchCrowdedNames(
+  names: readonly string[],
+  crowded: readonly number[],
+  onSimilar: OnSimilar,
+): Steps<void> {
+  const lengths = new Set<number>();
+  const forLonger = new Map<string, number[]>();
+  let forSameLength = new Map<string, number[]>();
+
+  function meetSameLength(pattern: string, at: number) {
+    const others = forSameLength.get(pattern);
+    if (!others) forSameLength.set(pattern, [at]);
+    else if (others[others.length - 1] !== at) {
+      onSimilar(at, others);
+      others.push(at);
+    }
+  }
+
+  function meetShorter(pattern: string, at: number) {
+    const others = forLonger.get(pattern);
+    if (others) onSimilar(at, others);
+  }
+
+  function match(at: number) {
+    const name = names[at];
+    const { length } = name;
+    if (!lengths.has(length)) forSameLength = new Map();
+    lengths.add(length);
+    const hasOneShorter = lengths.has(length - 1);
+    const hasTwoShorter = lengths.has(length - 2);
+    addTo(forLonger, name, at);
+    for (let i = 0; i < length; i++) {
+      const blanked = blank(name, i);
+      const dropped = drop(name, i);
+      addTo(forLonger, blanked, at);
+      meetSameLength(dropped, at);
+      for (let j = 0; j < i; j++) {
+        meetSameLength(blank(blanked, j), at);
+        if (hasTwoShorter) meetShorter(drop(dropped, j), at);
+      }
+      for (let j = 0; hasOneShorter && j < dropped.length; j++) {
+        meetShorter(blank(dropped, j), at);
+      }
+    }
+  }
+
+  const shortestFirst = [...crowded].sort(
+    (a, b) => names[a].length - names[b].length || a - b,
+  );
+  return visit(shortestFirst, match, NAMES_PER_STEP);
+}

@@ -1,0 +1,131 @@
+import { nameKey } from '../contact/normalize';
+import type { PartialDate } from '../contact/types';
+import { inBoth, some } from './collections';
+import { compareNames, namesGeneration, type Name } from './nameAgreement';
+import {
+  fullNamesOf,
+  isEmailLine,
+  likelyMobilesOf,
+  mobilesOf,
+  type Person,
+} from './person';
+import type { Doubt } from './types';
+
+/** The phones and emails that are not personal: cards with unlike names hold them. */
+export type SharedLines = ReadonlySet<string>;
+
+const anyPair = <Item>(
+  a: readonly Item[],
+  b: readonly Item[],
+  test: (a: Item, b: Item) => boolean,
+) => a.some(first => b.some(second => test(first, second)));
+
+const datesDiffer = (a: PartialDate, b: PartialDate) =>
+  a.month !== b.month ||
+  a.day !== b.day ||
+  (a.year ?? b.year) !== (b.year ?? a.year);
+
+const suffixesDiffer = (a: Name, b: Name) =>
+  a.suffix !== '' && b.suffix !== '' && a.suffix !== b.suffix;
+
+const hasOwnMobile = (person: Person, other: Person) =>
+  some(
+    likelyMobilesOf(person),
+    line => !other.lines.has(line) && !likelyMobilesOf(other).has(line),
+  );
+
+const mobilesDiffer = (a: Person, b: Person) =>
+  hasOwnMobile(a, b) && hasOwnMobile(b, a);
+
+const isMobileOf = (a: Person, b: Person, line: string) =>
+  mobilesOf(a).has(line) || mobilesOf(b).has(line);
+
+export function namesAgree(a: Person, b: Person) {
+  const mobilesVouch = () =>
+    inBoth(a.lines, b.lines).some(line => isMobileOf(a, b, line)) &&
+    !mobilesDiffer(a, b);
+  return !anyPair(a.names, b.names, (first, second) => {
+    const likeness = compareNames(first, second);
+    return likeness === 'unlike' || (likeness === 'typo' && !mobilesVouch());
+  });
+}
+
+/** A home email beside a work email tells nothing; two home emails do. */
+function detailsDiffer(a: Person, b: Person, shared: SharedLines) {
+  const hasOwn = (values: Set<string>) =>
+    some(values, value => !shared.has(value));
+  return some(b.details, ([kind, theirs]) => {
+    const ours = a.details.get(kind);
+    return (
+      ours !== undefined &&
+      hasOwn(ours) &&
+      hasOwn(theirs) &&
+      inBoth(ours, theirs).length === 0
+    );
+  });
+}
+
+/** All that tells two people apart. */
+export function differences(a: Person, b: Person, shared: SharedLines) {
+  const common = inBoth(a.lines, b.lines);
+  // A father and his son can share a name and a landline, but hardly these.
+  const sharePrivateLine = common.some(
+    line => !shared.has(line) && (isEmailLine(line) || isMobileOf(a, b, line)),
+  );
+  const onlyOneIsJunior =
+    a.names.some(namesGeneration) !== b.names.some(namesGeneration);
+
+  const found: Doubt[] = [];
+  if (!namesAgree(a, b)) found.push('differentNames');
+  if (
+    anyPair(a.names, b.names, suffixesDiffer) ||
+    (onlyOneIsJunior && !sharePrivateLine)
+  ) {
+    found.push('differentSuffixes');
+  }
+  if (anyPair(a.birthdays, b.birthdays, datesDiffer)) {
+    found.push('differentBirthdays');
+  }
+  if (!sharePrivateLine && mobilesDiffer(a, b)) found.push('differentMobiles');
+  else if (common.length === 0 && detailsDiffer(a, b, shared)) {
+    found.push('differentDetails');
+  }
+  return found;
+}
+
+/** Why two people whom a rule joins are not clearly one. Never empty. */
+export function doubtsAbout(
+  a: Person,
+  b: Person,
+  shared: SharedLines,
+): Doubt[] {
+  const found = differences(a, b, shared);
+  const common = inBoth(a.lines, b.lines);
+  const haveInCommon = (keysOf: (person: Person) => string[]) =>
+    inBoth(new Set(keysOf(a)), new Set(keysOf(b))).some(Boolean);
+
+  if (common.length === 0 && !haveInCommon(({ cards }) => cards.map(nameKey))) {
+    return [
+      'similarNameOnly',
+      ...found.filter(doubt => doubt !== 'differentNames'),
+    ];
+  }
+  if (found.length > 0) return found;
+  if (common.some(line => !shared.has(line)) || haveInCommon(fullNamesOf)) {
+    return ['fitsSeveralPeople'];
+  }
+  return [common.length > 0 ? 'sharedLine' : 'partialNameOnly'];
+}
+
+/** A line is personal when all who hold it have agreeing names. */
+export function isPersonal(holders: readonly Person[]) {
+  if (holders.length < 2) return true;
+  const spellings = new Map<string, Person>();
+  return holders.every(holder => {
+    const spelling = holder.names.map(name => name.key).join();
+    if (spellings.has(spelling)) return true;
+    const clashes = some(spellings.values(), seen => !namesAgree(seen, holder));
+    spellings.set(spelling, holder);
+    return !clashes;
+  });
+}

@@ -1,0 +1,121 @@
+import { hashText } from '../contact/fingerprint';
+import { nameKey } from '../contact/normalize';
+import type { Contact } from '../contact/types';
+import { addTo, indexBy, pairsOf, some } from './collections';
+import type { KeptApart } from './differentPeople';
+import { dividePeople } from './dividePeople';
+import { doubtsAbout } from './doubts';
+import { evidenceBetween } from './evidence';
+import type { Person } from './person';
+import { stretch, visit, type Steps } from './steps';
+import { RULES, type Doubt, type DuplicateSet, type ReviewItem } from './types';
+
+type Member = Person<Contact>;
+
+/** A household fits in one item; an office is dealt out over several. */
+const MOST_PEOPLE_AN_ITEM = 6;
+const ITEMS_PER_STEP = 8;
+
+/** Like names sit together, and each run starts with the last of the one before. */
+function shortRuns(people: Member[]): Member[][] {
+  if (people.length <= MOST_PEOPLE_AN_ITEM) return [people];
+  const byName = indexBy(people, ({ cards }) => [nameKey(cards[0])]);
+  const sorted = [...byName.keys()]
+    .sort()
+    .flatMap(key => byName.get(key) ?? []);
+  const runs: Member[][] = [];
+  for (let at = 0; at < sorted.length - 1; at += MOST_PEOPLE_AN_ITEM - 1) {
+    runs.push(sorted.slice(at, at + MOST_PEOPLE_AN_ITEM));
+  }
+  return runs;
+}
+
+/** Small groups of people whom a rule joins directly, none inside an earlier one. */
+function* doubtfulGroups(
+  { links }: DuplicateSet,
+  people: readonly Member[],
+  keptApart: KeptApart,
+): Steps<Member[][]> {
+  const owners = indexBy(people, person => person.cards);
+  const groups: Member[][] = [];
+  const groupsWith = new Map<Member, Member[][]>();
+
+  function add(group: Member[]) {
+    const isCovered = groupsWith
+      .get(group[0])
+      ?.some(earlier => group.every(person => earlier.includes(person)));
+    if (isCovered) return;
+    groups.push(group);
+    group.forEach(person => addTo(groupsWith, person, group));
+  }
+
+  yield* visit(links, holders => {
+    const linked = new Set(holders.flatMap(card => owners.get(card) ?? []));
+    if (linked.size < 2) return;
+    for (const run of shortRuns([...linked])) {
+      const pairs = pairsOf(run);
+      const open = pairs.filter(([a, b]) => !keptApart(a.cards, b.cards));
+      if (open.length === pairs.length) add(run);
+      else open.forEach(add);
+    }
+  });
+  return groups;
+}
+
+function spansWorkAccount(
+  contacts: readonly Contact[],
+  workAccounts: ReadonlySet<string>,
+) {
+  const accounts = new Set<string>();
+  for (const { records } of contacts) {
+    for (const record of records) {
+      if (!record.readOnly) accounts.add(record.containerId);
+    }
+  }
+  return accounts.size > 1 && some(accounts, id => workAccounts.has(id));
+}
+
+/** An item for each person with several cards, then those for people who may be one. */
+export function* reviewItemsOf(
+  set: DuplicateSet,
+  workAccounts: ReadonlySet<string>,
+  keptApart: KeptApart,
+): Steps<ReviewItem[]> {
+  const division = dividePeople(set.contacts, keptApart);
+  const { people, shared } = yield* stretch(0, 30, division);
+  const doubtful = yield* stretch(
+    30,
+    40,
+    doubtfulGroups(set, people, keptApart),
+  );
+  const items: ReviewItem[] = [];
+
+  function describe(group: Member[]) {
+    const sides = group.map(person => person.cards);
+    const contacts = sides.flat();
+    const contactIds = contacts.map(contact => contact.id);
+    const evidence = evidenceBetween(
+      group.length > 1 ? sides : contacts.map(contact => [contact]),
+    );
+    const doubts = new Set<Doubt>(
+      pairsOf(group).flatMap(([a, b]) => doubtsAbout(a, b, shared)),
+    );
+    if (spansWorkAccount(contacts, workAccounts)) doubts.add('workAccount');
+    items.push({
+      id: hashText([...contactIds].sort().join('\n')),
+      setId: set.id,
+      contactIds,
+      people: sides.map(cards => cards.map(card => card.id)),
+      rules: RULES.filter(rule => evidence.some(found => found.rule === rule)),
+      evidence,
+      doubts: [...doubts],
+    });
+  }
+
+  const groups = people
+    .filter(person => person.cards.length > 1)
+    .map(person => [person])
+    .concat(doubtful);
+  yield* stretch(40, 100, visit(groups, describe, ITEMS_PER_STEP));
+  return items;
+}
