@@ -1,4 +1,9 @@
-import type {} from '../../navigation/routes';
+import { AddFavoritesScreen } from './AddFavoritesScreen';
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const favoriteScreens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    AddFavorites: undefined;
+  }
+}
+
+export const favoriteScreens = { AddFavorites: AddFavoritesScreen };
