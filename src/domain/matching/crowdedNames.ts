@@ -2,7 +2,7 @@ import { addTo } from './collections';
 import { visit, type Steps } from './steps';
 
 /**
- * Names go by their positions. Each of `others` is similar to `name` and to the
+ * Names go by their positions, ascending. Each of `others` is similar to `name` and to the
  * rest of `others`, so that one of them is enough to join the set.
  */
 export type OnSimilar = (name: number, others: readonly number[]) => void;

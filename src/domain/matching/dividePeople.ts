@@ -1,20 +1,21 @@
-import type { Contact } from '../contact/types';
+import type { Card } from '../contact/types';
 import { addTo, createUnionFind, indexBy } from './collections';
-import type { KeptApart } from './differentPeople';
 import { differences, isPersonal, type SharedLines } from './doubts';
 import { absorb, fullNamesOf, nobody, personOf, type Person } from './person';
 import { stretch, visit, type Steps } from './steps';
 
-type Member = Person<Contact>;
-type Fits = (a: Member, b: Member) => boolean;
-type KeysOf = (person: Member) => string[];
+type Fits<C extends Card> = (a: Person<C>, b: Person<C>) => boolean;
+type KeysOf = (person: Person) => string[];
 
 /** Untangling compares every two. A larger knot is left to the user. */
 const LARGEST_KNOT = 48;
 
 /** The one person that all are, unless something tells two of them apart. */
-function uniteAll(members: readonly Member[], fits: Fits) {
-  const united = absorb(nobody(), members[0]);
+function uniteAll<C extends Card>(
+  members: readonly Person<C>[],
+  fits: Fits<C>,
+) {
+  const united = absorb(nobody<C>(), members[0]);
   for (let i = 1; i < members.length; i++) {
     if (!fits(united, members[i])) return undefined;
     absorb(united, members[i]);
@@ -23,9 +24,13 @@ function uniteAll(members: readonly Member[], fits: Fits) {
 }
 
 /** Joins what can be joined in a knot of several people. Whoever fits two joins neither. */
-function untangle(knot: readonly Member[], keysOf: KeysOf, fits: Fits) {
+function untangle<C extends Card>(
+  knot: readonly Person<C>[],
+  keysOf: KeysOf,
+  fits: Fits<C>,
+) {
   const holders = indexBy(knot, keysOf);
-  const partners = new Map<Member, Member[]>();
+  const partners = new Map<Person<C>, Person<C>[]>();
   for (const member of knot) {
     const met = new Set(keysOf(member).flatMap(key => holders.get(key) ?? []));
     const fitting = [...met].filter(
@@ -45,14 +50,14 @@ function untangle(knot: readonly Member[], keysOf: KeysOf, fits: Fits) {
 }
 
 /** Joins the members that have a key in common and that nothing tells apart. */
-function* joinBy(
-  members: readonly Member[],
+function* joinBy<C extends Card>(
+  members: readonly Person<C>[],
   keysOf: KeysOf,
-  fits: Fits,
-): Steps<Member[]> {
+  fits: Fits<C>,
+): Steps<Person<C>[]> {
   const { find, unite } = createUnionFind(members.length);
   const lastHolders = new Map<string, number>();
-  function link(member: Member, at: number) {
+  function link(member: Person<C>, at: number) {
     for (const key of keysOf(member)) {
       unite(at, lastHolders.get(key) ?? at);
       lastHolders.set(key, at);
@@ -60,10 +65,10 @@ function* joinBy(
   }
   yield* stretch(0, 50, visit(members, link));
 
-  const knots = new Map<number, Member[]>();
+  const knots = new Map<number, Person<C>[]>();
   members.forEach((member, at) => addTo(knots, find(at), member));
-  const people: Member[] = [];
-  function join(knot: Member[]) {
+  const people: Person<C>[] = [];
+  function join(knot: Person<C>[]) {
     const united = knot.length === 1 ? knot[0] : uniteAll(knot, fits);
     if (united) people.push(united);
     else if (knot.length > LARGEST_KNOT) knot.forEach(one => people.push(one));
@@ -73,14 +78,14 @@ function* joinBy(
   return people;
 }
 
-/** Divides the contacts of a set into the people that they plainly are. */
-export function* dividePeople(
-  contacts: readonly Contact[],
-  keptApart: KeptApart,
-): Steps<{ people: Member[]; shared: SharedLines }> {
-  const cards: Member[] = [];
-  const holders = new Map<string, Member[]>();
-  function read(contact: Contact) {
+/** Divides cards into the people that they plainly are. */
+export function* dividePeople<C extends Card>(
+  contacts: readonly C[],
+  keptApart: (a: C[], b: C[]) => boolean,
+): Steps<{ people: Person<C>[]; shared: SharedLines }> {
+  const cards: Person<C>[] = [];
+  const holders = new Map<string, Person<C>[]>();
+  function read(contact: C) {
     const person = personOf(contact);
     cards.push(person);
     person.lines.forEach(line => addTo(holders, line, person));
@@ -91,7 +96,7 @@ export function* dividePeople(
   holders.forEach((all, line) => isPersonal(all) || shared.add(line));
   const personalLines: KeysOf = ({ lines }) =>
     [...lines].filter(line => !shared.has(line));
-  const fits: Fits = (a, b) =>
+  const fits: Fits<C> = (a, b) =>
     differences(a, b, shared).length === 0 && !keptApart(a.cards, b.cards);
 
   // Lines go first: they tell whose card it is where a name alone fits two people.

@@ -2,7 +2,7 @@
 export type Steps<Result> = Generator<{ done: number; total: number }, Result>;
 
 /** How many cards a job handles between two reports. */
-export const STRIDE = 128;
+const STRIDE = 128;
 
 /** Reports a job as the stretch from `from` to `to` percent of a longer one. */
 export function* stretch<Result>(

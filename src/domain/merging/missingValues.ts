@@ -1,0 +1,40 @@
+import { LIST_FIELDS, TEXT_FIELDS, type CardField } from '../contact/card';
+import type { Card } from '../contact/types';
+import { holds, isSameText, plainText, type ListValue } from './values';
+
+function lacksText(
+  field: (typeof TEXT_FIELDS)[number],
+  wanted = '',
+  actual = '',
+) {
+  if (wanted.trim() === '' || isSameText(wanted, actual)) return false;
+  if (field !== 'note') return true;
+  const kept = plainText(actual);
+  return wanted.split(/[\r\n]/).some(line => !kept.includes(plainText(line)));
+}
+
+const lacksEntry = (
+  wanted: readonly ListValue[],
+  actual: readonly ListValue[],
+) => wanted.some(value => !actual.some(kept => holds(kept, value)));
+
+/**
+ * The fields of `wanted` with a value that `actual` lacks. Accounts reorder lists,
+ * rename labels, repunctuate numbers, change line ends and re-encode photos: none
+ * of that counts.
+ */
+export function missingValues(wanted: Card, actual: Card): CardField[] {
+  return [
+    ...TEXT_FIELDS.filter(field =>
+      lacksText(field, wanted[field], actual[field]),
+    ),
+    ...(['isCompany', 'photo'] as const).filter(
+      field => wanted[field] && !actual[field],
+    ),
+    ...(['birthday', 'calendarBirthday'] as const).filter(field => {
+      const [date, kept] = [wanted[field], actual[field]];
+      return date && !(kept && holds(kept, date));
+    }),
+    ...LIST_FIELDS.filter(field => lacksEntry(wanted[field], actual[field])),
+  ];
+}

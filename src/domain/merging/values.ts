@@ -1,0 +1,40 @@
+import type { ListField } from '../contact/card';
+import type { Card, PartialDate } from '../contact/types';
+import { holdsNumber, numberFullness } from './numbers';
+
+export type ListValue = Card[ListField][number];
+
+const CASE_MATTERS = new Set(['url', 'userId', 'value']);
+
+/** The text without what accounts change by themselves: line ends and spaces. */
+export const plainText = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+const foldedText = (text: string) => plainText(text).normalize().toLowerCase();
+
+export const isSameText = (a: string, b: string) =>
+  a === b || foldedText(a) === foldedText(b);
+
+/** What a value says, part by part, apart from its label. */
+function partsOf(value: ListValue | PartialDate): string[] {
+  return Object.entries('date' in value ? value.date : value)
+    .filter(([name, part]) => name !== 'label' && (part || part === 0))
+    .map(([name, part]) => {
+      const tidy = CASE_MATTERS.has(name) ? plainText : foldedText;
+      return `${name}:${tidy(String(part))}`;
+    });
+}
+
+/** Whether `kept` says all that `other` says, as a date does that adds the year. */
+export function holds<Value extends ListValue | PartialDate>(
+  kept: Value,
+  other: Value,
+) {
+  if ('number' in kept && 'number' in other) {
+    return holdsNumber(kept.number, other.number);
+  }
+  const known = partsOf(kept);
+  return partsOf(other).every(part => known.includes(part));
+}
+
+export const fullness = (value: ListValue | PartialDate) =>
+  'number' in value ? numberFullness(value.number) : partsOf(value).length;
