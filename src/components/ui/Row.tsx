@@ -14,6 +14,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   /** A chevron by default, when the row can be tapped. Null for nothing. */
   trailing?: ReactNode;
+  /** A button of its own at the end, outside what the row's tap covers. */
+  beside?: ReactNode;
 }
 
 /** Icon, label and chevron. */
@@ -24,6 +26,7 @@ export function Row({
   tone,
   leading,
   trailing,
+  beside,
   style,
   ...props
 }: RowProps) {
@@ -52,12 +55,21 @@ export function Row({
       {trailing === undefined ? chevron : trailing}
     </>
   );
-  return props.onPress ? (
-    <Touchable {...props} style={[styles.row, style]}>
+  const rowStyle = [styles.row, Boolean(beside) && styles.shortened, style];
+  const row = props.onPress ? (
+    <Touchable {...props} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={[styles.row, style]}>{content}</View>
+    <View style={rowStyle}>{content}</View>
+  );
+  return beside ? (
+    <View style={styles.pair}>
+      {row}
+      {beside}
+    </View>
+  ) : (
+    row
   );
 }
 
@@ -129,4 +141,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  pair: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.sm },
+  shortened: { flex: 1, paddingEnd: space.xs },
 });

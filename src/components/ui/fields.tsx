@@ -19,12 +19,15 @@ import { Text } from './Text';
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'style'> & {
   /** A button inside the field, at its end. */
   trailing?: ReactNode;
+  /** For numbers, codes and addresses. */
+  ltr?: boolean;
 };
 
 function Input({
   icon,
   invalid,
   trailing,
+  ltr,
   onFocus,
   onBlur,
   ...props
@@ -52,23 +55,36 @@ function Input({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={styles.input}
+        style={[styles.input, ltr && styles.ltr]}
       />
       {trailing}
     </View>
   );
 }
 
-export type TextFieldProps = InputProps & { label: string; error?: string };
+export type TextFieldProps = InputProps & {
+  label: string;
+  /** For a field that a heading above it already names. */
+  hideLabel?: boolean;
+  /** '' marks the field without a message. */
+  error?: string;
+};
 
-export function TextField({ label, error, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  ...props
+}: TextFieldProps) {
   return (
     <Stack gap={space.xs}>
-      <Text aria-hidden preset="label" color="secondary">
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text aria-hidden preset="label" color="secondary">
+          {label}
+        </Text>
+      )}
       <Input aria-label={label} invalid={error !== undefined} {...props} />
-      {error !== undefined && (
+      {Boolean(error) && (
         <Text role="alert" preset="detail" color="danger">
           {error}
         </Text>
@@ -119,6 +135,7 @@ const useStyles = makeStyles(({ colors, rtl }) => ({
   },
   focused: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   invalid: { boxShadow: `inset 0 0 0 2px ${colors.danger}` },
+  ltr: { writingDirection: 'ltr' },
   input: {
     ...fonts.regular,
     flex: 1,

@@ -1,11 +1,15 @@
-import type {} from '../../navigation/routes';
+import { ContactDetailScreen } from './detail/ContactDetailScreen';
+import { ContactEditScreen } from './edit/ContactEditScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     ContactDetail: { contactId: string };
+    /** A new contact, unless there is an id. */
     ContactEdit: { contactId?: string; phone?: string } | undefined;
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const contactScreens = {};
+export const contactScreens = {
+  ContactDetail: ContactDetailScreen,
+  ContactEdit: ContactEditScreen,
+};

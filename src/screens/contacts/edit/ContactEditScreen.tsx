@@ -1,0 +1,158 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Panel, Row, RowGroup, Screen } from '../../../components/ui';
+import { makeCard } from '../../../domain/contact/card';
+import { linkRecords } from '../../../domain/contact/linkRecords';
+import type { Contact, Container } from '../../../domain/contact/types';
+import {
+  contactFormSchema,
+  FORM_TEXTS,
+  formOf,
+  type ContactForm,
+} from '../../../domain/editing/contactForm';
+import { Problem } from '../../../domain/problem';
+import { useContact } from '../../../hooks/useContact';
+import { useBook, useCore } from '../../../hooks/useCore';
+import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
+import type { ScreenProps } from '../../../navigation/routes';
+import { addContact, editContact } from '../../../usecases/saveContact';
+import { ContactAccounts } from '../detail/ContactPlaces';
+import { AccountField } from './AccountField';
+import { BirthdayFields } from './BirthdayFields';
+import { FormField } from './FormField';
+import { LabeledRows } from './LabeledRows';
+
+/** What read-only records add to a contact cannot be edited, so it is left out. */
+function startingForm(contact: Contact | undefined, phone = ''): ContactForm {
+  if (contact)
+    return formOf(
+      linkRecords(contact.records.filter(record => !record.readOnly)),
+    );
+  return {
+    ...formOf(makeCard()),
+    phones: [{ label: 'mobile', value: phone }],
+    emails: [{ label: 'home', value: '' }],
+  };
+}
+
+export function ContactEditScreen({
+  route,
+  navigation,
+}: ScreenProps<'ContactEdit'>) {
+  const { contactId, phone } = route.params ?? {};
+  const { t } = useTranslation();
+  const core = useCore();
+  const ask = useAsk();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const contact = useContact(contactId);
+
+  // A SIM keeps little more than a name and a number.
+  const accounts = useBook(book => book.containers).filter(
+    ({ readOnly, isSim }) => !readOnly && !isSim,
+  );
+  const [
+    account = accounts.find(({ isDefault }) => isDefault) ?? accounts.at(0),
+    setAccount,
+  ] = useState<Container>();
+
+  const [initial] = useState(() => startingForm(contact, phone));
+  const form = useForm({
+    defaultValues: initial,
+    resolver: zodResolver(
+      contactFormSchema(initial, core.services.clock.now()),
+    ),
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const saved = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const leave =
+      saved.current ||
+      (await ask({
+        icon: 'create-outline',
+        tone: 'danger',
+        title: t('edit.discardTitle'),
+        message: t('edit.discardMessage'),
+        confirm: t('edit.discard'),
+        decline: t('edit.keepEditing'),
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  async function saveAndLeave(values: ContactForm) {
+    if (contactId === undefined) {
+      if (!account) throw new Problem('writeFailed');
+      const { id } = await addContact(core, account.id, values);
+      saved.current = true;
+      navigation.replace('ContactDetail', { contactId: id });
+    } else {
+      if (!contact) throw new Problem('contactGone');
+      await editContact(core, contact, initial, values);
+      saved.current = true;
+      navigation.goBack();
+    }
+    if (isDirty || !contact) toast({ message: t('edit.saved') });
+  }
+
+  const submit = (afterwards?: () => Promise<void>) =>
+    form.handleSubmit(
+      values => attempt(() => saveAndLeave(values).then(afterwards)),
+      () => toast({ message: t('edit.checkFields'), failure: true }),
+    )();
+
+  return (
+    <Screen
+      scroll
+      title={t(contactId === undefined ? 'edit.newTitle' : 'edit.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={isSubmitting}
+          onPress={() => submit()}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <Panel>
+          {FORM_TEXTS.map(name => (
+            <FormField
+              key={name}
+              name={name}
+              label={t(`fields.${name}`)}
+              autoCapitalize="words"
+            />
+          ))}
+        </Panel>
+        <LabeledRows list="phones" />
+        <LabeledRows list="emails" />
+        <BirthdayFields />
+      </FormProvider>
+      {contactId === undefined && account && (
+        <AccountField
+          accounts={accounts}
+          chosen={account}
+          onChoose={setAccount}
+        />
+      )}
+      {contact && (
+        <>
+          <RowGroup>
+            <Row
+              icon="list-outline"
+              title={t('edit.moreFields')}
+              subtitle={t('edit.moreFieldsHint')}
+              onPress={() =>
+                submit(() => core.services.addressBook.openSystemForm(contact))
+              }
+            />
+          </RowGroup>
+          <ContactAccounts contact={contact} />
+        </>
+      )}
+    </Screen>
+  );
+}
