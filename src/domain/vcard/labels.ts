@@ -3,35 +3,7 @@ import {
   type Label,
   type StandardLabel,
 } from '../contact/labels';
-
-/** The labels that Apple writes as `_$!<Code>!$_`, and that importers translate. */
-const APPLE_CODES: Partial<Record<StandardLabel, string>> = {
-  home: 'Home',
-  work: 'Work',
-  school: 'School',
-  other: 'Other',
-  mobile: 'Mobile',
-  main: 'Main',
-  companyMain: 'CompanyMain',
-  homeFax: 'HomeFAX',
-  workFax: 'WorkFAX',
-  otherFax: 'OtherFAX',
-  pager: 'Pager',
-  car: 'Car',
-  homepage: 'HomePage',
-  anniversary: 'Anniversary',
-  assistant: 'Assistant',
-  manager: 'Manager',
-  spouse: 'Spouse',
-  partner: 'Partner',
-  parent: 'Parent',
-  mother: 'Mother',
-  father: 'Father',
-  child: 'Child',
-  brother: 'Brother',
-  sister: 'Sister',
-  friend: 'Friend',
-};
+import { APPLE_CODES } from './labelCodes';
 
 const SPELLED_OUT: Partial<Record<StandardLabel, string>> = {
   iphone: 'iPhone',

@@ -7,7 +7,7 @@ import { createPacer, type JobOptions } from '../../services/pacing';
 
 const READ_BYTES = 256 * 1024;
 /** About a hundred cards, which is a few milliseconds on Hermes. */
-const STEP_BYTES = 32 * 1024;
+export const STEP_BYTES = 32 * 1024;
 
 export interface ReadOptions extends JobOptions {
   /** Gets the cards in file order. Reading waits for it. */

@@ -1,28 +1,12 @@
 import type { Label } from '../../contact/labels';
 import { parseDate } from '../dates';
+import { ANDROID_RELATIONS } from '../labelCodes';
 import { add, keepAsExtra, type PropertyReader } from './draft';
 import { partsOf } from './property';
 import { appendText } from './textFields';
 
-// By the TYPE numbers of ContactsContract.CommonDataKinds.Event and Relation. 0 is custom.
+// By the TYPE numbers of ContactsContract.CommonDataKinds.Event. 0 is custom.
 const EVENT_LABELS: Label[] = ['', 'anniversary', 'other', 'Birthday'];
-const RELATION_LABELS: Label[] = [
-  '',
-  'assistant',
-  'brother',
-  'child',
-  'Domestic partner',
-  'father',
-  'friend',
-  'manager',
-  'mother',
-  'parent',
-  'partner',
-  'Referred by',
-  'relative',
-  'sister',
-  'spouse',
-];
 
 /** Android exports the rows that vCard 2.1 lacks as their kind and their columns. */
 export const readAndroidRow: PropertyReader = (draft, property) => {
@@ -35,7 +19,7 @@ export const readAndroidRow: PropertyReader = (draft, property) => {
   } else if (date) {
     add(draft, 'dates', { label: EVENT_LABELS[Number(type)] || custom, date });
   } else if (kind === 'relation' && value) {
-    const label = RELATION_LABELS[Number(type)] || custom;
+    const label = ANDROID_RELATIONS[Number(type) - 1] ?? custom;
     add(draft, 'relations', { label, name: value });
   } else if (columns.some(Boolean)) {
     keepAsExtra(draft, property, [kind, ...columns].filter(Boolean).join(', '));
