@@ -1,28 +1,46 @@
-import { useMemo } from 'react';
-import { displayName } from '../domain/contact/names';
+import { useDeferredValue, useMemo } from 'react';
 import type { Card } from '../domain/contact/types';
-
-type Ranges = readonly { start: number; end: number }[];
+import { pinyinFor } from '../domain/search/pinyin';
+import { parseQuery } from '../domain/search/query';
+import type { Match } from '../domain/search/ranges';
+import { buildSearchIndex } from '../domain/search/searchIndex';
+import { runPaced } from '../services/pacing';
+import { createDerivation, useDerived } from './useDerived';
 
 /** What to mark in a row: parts of the display name, or another field that matched. */
-export interface RowMatch {
-  name?: Ranges;
-  detail?: { text: string; ranges: Ranges; ltr?: boolean };
+export type RowMatch = Partial<Match>;
+
+interface Search<Item> {
+  results: readonly Item[];
+  matchOf(card: Card): RowMatch | undefined;
+  /** `indexing`: more results may come, so do not yet say that there are none. */
+  status: 'idle' | 'indexing' | 'done';
 }
 
-// UNBUILT
+const indexing = createDerivation(async cards =>
+  runPaced(buildSearchIndex(cards, await pinyinFor(cards))),
+);
+
 /** The cards that match, best first; all of them, in order, for an empty query. */
 export function useContactSearch<Item extends Card>(
   cards: readonly Item[],
-  query: string,
-): { results: readonly Item[]; matchOf(card: Card): RowMatch | undefined } {
-  return useMemo(
-    () => ({
-      results: cards.filter(card =>
-        displayName(card).toLowerCase().includes(query.toLowerCase()),
-      ),
-      matchOf: () => undefined,
-    }),
-    [cards, query],
+  typed: string,
+): Search<Item> {
+  // The field shows a keystroke before the list does.
+  const query = useDeferredValue(typed);
+  const { latest, isCurrent } = useDerived(indexing, cards);
+  const everyone = useMemo<Search<Item>>(
+    () => ({ results: cards, matchOf: () => undefined, status: 'idle' }),
+    [cards],
   );
+  return useMemo(() => {
+    if (parseQuery(query).length === 0) return everyone;
+    const found = latest?.value.find(query).map(at => latest.cards[at]) ?? [];
+    const stillThere = isCurrent ? undefined : new Set(everyone.results);
+    return {
+      results: stillThere ? found.filter(card => stillThere.has(card)) : found,
+      matchOf: card => latest?.value.mark(card, query),
+      status: isCurrent ? 'done' : 'indexing',
+    };
+  }, [everyone, latest, isCurrent, query]);
 }

@@ -43,7 +43,7 @@ function markDetail(card: Card, name: string, needles: readonly Needle[]) {
     ...card.emails.map(email => email.address),
   ]) {
     const { ranges } = markText({ text }, needles);
-    if (ranges.length > 0) return { text, ranges };
+    if (ranges.length > 0) return { text, ranges, ltr: text.includes('@') };
   }
   return undefined;
 }

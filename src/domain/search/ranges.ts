@@ -1,5 +1,5 @@
 import { phoneDigits } from '../contact/normalize';
-import type { Card, Phone } from '../contact/types';
+import type { Card } from '../contact/types';
 import type { Needle } from './query';
 import { GAP, lettersAt, type Reading, type Speller } from './spelling';
 
@@ -12,8 +12,8 @@ export interface Range {
 interface MarkedText {
   text: string;
   ranges: Range[];
-  /** Set when the text is a phone number. */
-  phone?: Phone;
+  /** A number or an address, which reads left to right in every language. */
+  ltr?: boolean;
 }
 
 /** Why a card was found. */
@@ -82,7 +82,11 @@ export function markNumber(
     if (!phone) continue;
     const text = phone.number;
     const found = findLetters([phoneDigits(text)], typed, true);
-    return { phone, text, ranges: shownRanges({ text }, digitOrGap, found) };
+    return {
+      text,
+      ltr: true,
+      ranges: shownRanges({ text }, digitOrGap, found),
+    };
   }
   return undefined;
 }
