@@ -142,3 +142,8 @@ export function ContactDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center' },
+  name: { marginTop: space.sm },
+});
