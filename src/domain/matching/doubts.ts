@@ -1,7 +1,7 @@
 import { nameKey } from '../contact/normalize';
 import type { PartialDate } from '../contact/types';
 import { inBoth, some } from './collections';
-import { compareNames, namesGeneration, type Name } from './nameAgreement';
+import { compareNames } from './nameAgreement';
 import {
   fullNamesOf,
   isEmailLine,
@@ -9,6 +9,7 @@ import {
   mobilesOf,
   type Person,
 } from './person';
+import { namesGeneration, type Name } from './readName';
 import type { Doubt } from './types';
 
 /** The phones and emails that are not personal: cards with unlike names hold them. */
@@ -46,7 +47,7 @@ export function namesAgree(a: Person, b: Person) {
     !mobilesDiffer(a, b);
   return !anyPair(a.names, b.names, (first, second) => {
     const likeness = compareNames(first, second);
-    return likeness === 'unlike' || (likeness === 'typo' && !mobilesVouch());
+    return likeness === 'unlike' || (likeness === 'loose' && !mobilesVouch());
   });
 }
 

@@ -1,76 +1,21 @@
 import { distance } from 'fastest-levenshtein';
-import { isFamilyNameFirst } from '../contact/names';
-import { normalizeName } from '../contact/normalize';
-import type { Card } from '../contact/types';
+import type { Name } from './readName';
 
-/** A name in normalized words, without punctuation. */
-export interface Name {
-  /** Equal for names that compare alike. */
-  key: string;
-  title: string;
-  /** The given name, then the middle names. */
-  given: string[];
-  family: string[];
-  suffix: string;
-  /** Set when it has both parts, and neither is a mere initial. */
-  full?: string;
-  /** The card names no person, so its company stands in. */
-  isCompany: boolean;
-  /** A character is a whole syllable: never an initial, never a slip of the finger. */
-  isSyllabic: boolean;
-}
+/** A `loose` likeness counts only when the cards' mobile numbers vouch for it. */
+type Likeness = 'agree' | 'loose' | 'unlike';
 
-/** A `typo` agrees only when the cards' mobile numbers vouch for it. */
-export type Likeness = 'agree' | 'typo' | 'unlike';
-
-const GENERATION = /^(jr|sr|jnr|snr|junior|senior|ii|iii|iv|filho|neto)$/;
 /** Paul and Paula, Александр and Александра, אריאל and אריאלה, سمير and سميرة. */
 const GENDER_ENDING = /[aeoаяהתةه]$/;
+/** Иванова beside Иванов, Kowalska beside Kowalski. */
+const FEMININE_FAMILY_NAME = /[aа]$/;
 const SHORTEST_WITH_TYPO = 4;
 const SHORTEST_WITH_TWO_TYPOS = 7;
-
-const wordsOf = (text?: string): string[] =>
-  (text && normalizeName(text).match(/[^ .,()·・-]+/g)) || [];
-
-const shortSuffix = (word: string) =>
-  word.replace(/^(j|s)(unio|enio|n)r$/, '$1r');
-
-export const namesGeneration = (name: Name) => GENERATION.test(name.suffix);
-
-/** Undefined for a card with no name, no nickname and no company. */
-export function readName(card: Card): Name | undefined {
-  let given = wordsOf(card.givenName);
-  const family = wordsOf(card.familyName);
-  const suffixes = wordsOf(card.nameSuffix);
-  for (const part of [given, family]) {
-    if (part.length > 1 && GENERATION.test(part[part.length - 1])) {
-      suffixes.push(...part.splice(-1));
-    }
-  }
-  const isSyllabic = isFamilyNameFirst(card);
-  const isSpelledOut = (word: string) => isSyllabic || word.length > 1;
-  const full =
-    given.some(isSpelledOut) && family.some(isSpelledOut)
-      ? given.concat(family).join(' ')
-      : undefined;
-
-  given = given.concat(wordsOf(card.middleName));
-  if (given.length + family.length === 0) given = wordsOf(card.nickname);
-  const isCompany = given.length + family.length === 0;
-  if (isCompany) given = wordsOf(card.company);
-  if (given.length + family.length === 0) return undefined;
-
-  const title = wordsOf(card.namePrefix).join('');
-  const suffix = suffixes.map(shortSuffix).join('');
-  const key = [title, given, family, suffix, isCompany].join('\n');
-  return { key, title, given, family, suffix, full, isCompany, isSyllabic };
-}
 
 /** Two letters that changed places count as one slip. */
 function countTypos(a: string, b: string) {
   const isTooShort = Math.max(a.length, b.length) < SHORTEST_WITH_TYPO;
-  // "Flat 12" is not "Flat 13", and Jenny is not Benny.
-  if (isTooShort || a[0] !== b[0] || /\d/.test(a + b)) return Infinity;
+  // "Flat 1012" is not "Flat 1013".
+  if (isTooShort || /\d/.test(a + b)) return Infinity;
   let at = 0;
   while (at < a.length && a[at] === b[at]) at++;
   const swapped = a.slice(0, at) + a[at + 1] + a[at] + a.slice(at + 2);
@@ -80,58 +25,83 @@ function countTypos(a: string, b: string) {
 const isInitialOf = (a: string, b: string) =>
   a.length === 1 && a === b[0] && !/\d/.test(a);
 
-function compareGivenWords(a: string, b: string, exact: boolean): Likeness {
+function compareGivenWords(a: string, b: string, syllabic: boolean): Likeness {
   if (a === b) return 'agree';
-  if (exact) return 'unlike';
   const [short, long] = a.length <= b.length ? [a, b] : [b, a];
-  if (isInitialOf(short, long)) return 'agree';
+  if (isInitialOf(short, long)) return syllabic ? 'loose' : 'agree';
+  // Jenny is not Benny, and Mark is not Mary.
+  if (syllabic || a[0] !== b[0]) return 'unlike';
   const endsAlike =
     short === long.slice(0, -1)
       ? !GENDER_ENDING.test(long)
       : short.slice(-1) === long.slice(-1);
   const allowed = short.length < SHORTEST_WITH_TWO_TYPOS ? 1 : 2;
-  return endsAlike && countTypos(a, b) <= allowed ? 'typo' : 'unlike';
+  return endsAlike && countTypos(a, b) <= allowed ? 'loose' : 'unlike';
 }
 
 const weakest = (all: Likeness[]): Likeness =>
-  all.includes('unlike') ? 'unlike' : all.includes('typo') ? 'typo' : 'agree';
+  all.includes('unlike') ? 'unlike' : all.includes('loose') ? 'loose' : 'agree';
 
 const strongest = (all: Likeness[]): Likeness =>
-  all.includes('agree') ? 'agree' : all.includes('typo') ? 'typo' : 'unlike';
+  all.includes('agree') ? 'agree' : all.includes('loose') ? 'loose' : 'unlike';
 
 /** Word by word from the first, so that José is not María José. */
-function compareGiven(a: string[], b: string[], exact: boolean): Likeness {
+function compareGiven(a: string[], b: string[], syllabic: boolean): Likeness {
   if (a.join('') === b.join('')) return 'agree';
   return weakest(
-    a.slice(0, b.length).map((word, i) => compareGivenWords(word, b[i], exact)),
+    a
+      .slice(0, b.length)
+      .map((word, i) => compareGivenWords(word, b[i], syllabic)),
   );
 }
 
-function compareFamily(a: string[], b: string[], exact: boolean): Likeness {
+function compareFamily(a: string[], b: string[], syllabic: boolean): Likeness {
   const isPartOf = (part: string[], whole: string[]) =>
     part.every(word =>
       whole.some(
-        other => word === other || (!exact && isInitialOf(word, other)),
+        other => word === other || (!syllabic && isInitialOf(word, other)),
       ),
     );
-  if (a.join('') === b.join('') || isPartOf(a, b) || isPartOf(b, a)) {
+  const [textA, textB] = [a.join(''), b.join('')];
+  if (textA === textB || isPartOf(a, b) || isPartOf(b, a)) {
     return 'agree';
   }
-  const typos = exact ? Infinity : countTypos(a.join(''), b.join(''));
-  return typos === 1 ? 'agree' : typos === 2 ? 'typo' : 'unlike';
+  const typos = syllabic ? Infinity : countTypos(textA, textB);
+  if (typos > 2) return 'unlike';
+  const maybeSpouses =
+    FEMININE_FAMILY_NAME.test(textA) !== FEMININE_FAMILY_NAME.test(textB);
+  return typos === 1 && textA[0] === textB[0] && !maybeSpouses
+    ? 'agree'
+    : 'loose';
 }
 
 /** A name typed into one field may be a given name, a family name or both. */
-function compareLoneWords(words: string[], other: Name, exact: boolean) {
+function compareLoneWords(words: string[], other: Name, syllabic: boolean) {
   if (words.every(word => other.family.includes(word))) return 'agree';
   return strongest(
     other.given.map((_, last) =>
       weakest([
-        compareGiven(words.slice(0, last + 1), other.given, exact),
-        compareFamily(words.slice(last + 1), other.family, exact),
+        compareGiven(words.slice(0, last + 1), other.given, syllabic),
+        compareFamily(words.slice(last + 1), other.family, syllabic),
       ]),
     ),
   );
+}
+
+function compareParts(a: Name, b: Name, syllabic: boolean): Likeness {
+  const against = (name: Name, given: string[], family: string[]) =>
+    weakest([
+      compareGiven(name.given, given, syllabic),
+      compareFamily(name.family, family, syllabic),
+    ]);
+  const straight = against(a, b.given, b.family);
+  if (straight !== 'unlike') return straight;
+  // Swapped, and changed in some other way as well.
+  const swapped = strongest([
+    against(a, b.family, b.given),
+    against(b, a.family, a.given),
+  ]);
+  return weakest([swapped, 'loose']);
 }
 
 const hasBothParts = (name: Name) =>
@@ -153,14 +123,9 @@ export function compareNames(a: Name, b: Name): Likeness {
   }
   if (a.isCompany || b.isCompany) return 'unlike';
 
-  const exact = a.isSyllabic || b.isSyllabic;
-  if (hasBothParts(a) && hasBothParts(b)) {
-    return weakest([
-      compareGiven(a.given, b.given, exact),
-      compareFamily(a.family, b.family, exact),
-    ]);
-  }
-  if (hasBothParts(a)) return compareLoneWords(wordsB, a, exact);
-  if (hasBothParts(b)) return compareLoneWords(wordsA, b, exact);
-  return compareGiven(wordsA, wordsB, exact);
+  const syllabic = a.isSyllabic || b.isSyllabic;
+  if (hasBothParts(a) && hasBothParts(b)) return compareParts(a, b, syllabic);
+  if (hasBothParts(a)) return compareLoneWords(wordsB, a, syllabic);
+  if (hasBothParts(b)) return compareLoneWords(wordsA, b, syllabic);
+  return compareGiven(wordsA, wordsB, syllabic);
 }

@@ -6,7 +6,7 @@ import {
   phoneKey,
 } from '../contact/normalize';
 import type { Card, PartialDate } from '../contact/types';
-import { readName, type Name } from './nameAgreement';
+import { readName, type Name } from './readName';
 
 /** What the cards of one person say about who they are. */
 export interface Person<Source extends Card = Card> {

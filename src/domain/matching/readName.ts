@@ -1,0 +1,59 @@
+import { isFamilyNameFirst } from '../contact/names';
+import { normalizeName } from '../contact/normalize';
+import type { Card } from '../contact/types';
+
+/** A name in normalized words, without punctuation. */
+export interface Name {
+  /** Equal for names that compare alike. */
+  key: string;
+  title: string;
+  /** The given name, then the middle names. */
+  given: string[];
+  family: string[];
+  suffix: string;
+  /** Set when it has both parts, and neither is a mere initial. */
+  full?: string;
+  /** The card names no person, so its company stands in. */
+  isCompany: boolean;
+  /** A character is a whole syllable: changing one makes another name. */
+  isSyllabic: boolean;
+}
+
+const GENERATION = /^(jr|sr|jnr|snr|junior|senior|ii|iii|iv|filho|neto)$/;
+
+const wordsOf = (text?: string): string[] =>
+  (text && normalizeName(text).match(/[^ .,()·・-]+/g)) || [];
+
+const shortSuffix = (word: string) =>
+  word.replace(/^(j|s)(unio|enio|n)r$/, '$1r');
+
+export const namesGeneration = (name: Name) => GENERATION.test(name.suffix);
+
+/** Undefined for a card with no name, no nickname and no company. */
+export function readName(card: Card): Name | undefined {
+  let given = wordsOf(card.givenName);
+  const family = wordsOf(card.familyName);
+  const suffixes = wordsOf(card.nameSuffix);
+  for (const part of [given, family]) {
+    if (part.length > 1 && GENERATION.test(part[part.length - 1])) {
+      suffixes.push(...part.splice(-1));
+    }
+  }
+  const isSyllabic = isFamilyNameFirst(card);
+  const isSpelledOut = (word: string) => isSyllabic || word.length > 1;
+  const full =
+    given.some(isSpelledOut) && family.some(isSpelledOut)
+      ? given.concat(family).join(' ')
+      : undefined;
+
+  given = given.concat(wordsOf(card.middleName));
+  if (given.length + family.length === 0) given = wordsOf(card.nickname);
+  const isCompany = given.length + family.length === 0;
+  if (isCompany) given = wordsOf(card.company);
+  if (given.length + family.length === 0) return undefined;
+
+  const title = wordsOf(card.namePrefix).join('');
+  const suffix = suffixes.map(shortSuffix).join('');
+  const key = [title, given, family, suffix, isCompany].join('\n');
+  return { key, title, given, family, suffix, full, isCompany, isSyllabic };
+}
