@@ -1,6 +1,14 @@
+import {
+  CachesDirectoryPath,
+  exists,
+  moveFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
 import { PermissionsAndroid, Platform } from 'react-native';
 import Contacts from 'react-native-contacts';
+import { hashText } from '../domain/contact/fingerprint';
 import type { Contact } from '../domain/contact/types';
 import type { AddressBook } from '../services/addressBook/AddressBook';
 import type {
@@ -19,18 +27,37 @@ async function openForm({ id }: Contact) {
   await Contacts.openExistingContact({ recordID: id } as LibraryContact);
 }
 
-const iosSystem: AddressBookSystem = {
-  async promptForAccess() {
-    await Contacts.requestPermission();
-  },
-  wasAccessRefused: async () =>
-    (await NativeAddressBook.getAccess()) === 'denied',
-  async thumbnailUri({ id }) {
-    const path = await Contacts.getPhotoForId(id);
-    return path ? `file://${path}` : undefined;
-  },
-  openForm,
-};
+async function iosThumbnail({ id, photo }: Contact) {
+  if (photo?.kind !== 'stored') return undefined;
+  const path = `${CachesDirectoryPath}/thumbnail-${hashText(photo.fingerprint)}.jpg`;
+  if (await exists(path)) return `file://${path}`;
+  if ((await NativeAddressBook.getAccess()) === 'granted') {
+    // The library serves its file for as long as it exists, even after the photo has changed.
+    const written = await Contacts.getPhotoForId(id);
+    if (!written) return undefined;
+    await moveFile(written, path);
+  } else {
+    // Under limited access the library's call never settles.
+    const base64 = await NativeAddressBook.readPhoto(photo.recordId);
+    if (!base64) return undefined;
+    await writeFile(path, base64, 'base64');
+  }
+  return `file://${path}`;
+}
+
+function createIosSystem(): AddressBookSystem {
+  const thumbnailLock = new Mutex();
+  return {
+    async promptForAccess() {
+      await Contacts.requestPermission();
+    },
+    wasAccessRefused: async () =>
+      (await NativeAddressBook.getAccess()) === 'denied',
+    thumbnailUri: contact =>
+      thumbnailLock.runExclusive(() => iosThumbnail(contact)),
+    openForm,
+  };
+}
 
 function createAndroidSystem(): AddressBookSystem {
   // Android does not tell a refusal from a question that was never asked.
@@ -58,7 +85,7 @@ function createAndroidSystem(): AddressBookSystem {
 export function createPhoneAddressBook(): AddressBook {
   const port = NativeAddressBook as AddressBookPort;
   return Platform.OS === 'ios'
-    ? createAddressBook({ platform: 'ios', port, system: iosSystem })
+    ? createAddressBook({ platform: 'ios', port, system: createIosSystem() })
     : createAddressBook({
         platform: 'android',
         port,

@@ -49,7 +49,7 @@ function save(draft: Draft<Body>, operation: IosOperation, withNotes: boolean) {
   }
   const body = {
     ...record.body,
-    values: patched(record.body.values, operation.values),
+    values: { ...record.body.values, ...operation.values },
   };
   for (const [key, entries] of Object.entries(operation.values)) {
     if (!Array.isArray(entries)) continue;

@@ -39,8 +39,8 @@ export interface AddressBookSystem {
 /** A write that is ready for the phone: its card is fitted and its photo is base64. */
 export type PreparedWrite<NativeRecord> =
   | { type: 'create'; containerId: string; card: Card; photo?: string }
-  /** A null photo is removed, and an undefined one is left alone. */
-  | { type: 'update'; current: NativeRecord; card: Card; photo?: string | null }
+  /** An empty photo is removed, and an undefined one is left alone. */
+  | { type: 'update'; current: NativeRecord; card: Card; photo?: string }
   | { type: 'delete'; recordId: string };
 
 /** Translates between one phone's shapes and the model. */

@@ -1,4 +1,4 @@
-import type { Card, Photo } from '../../domain/contact/types';
+import type { Card, Container, Photo } from '../../domain/contact/types';
 import { Problem } from '../../domain/problem';
 import type { PhonePlatform } from '../Device';
 import type { AddressBook, WriteOperation } from './AddressBook';
@@ -23,6 +23,16 @@ function* pagesOf(ids: readonly string[]) {
 
 const pictureOf = (photo?: Photo) =>
   photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
+
+/** Android names a default account only from version 13 on, and only once the user has picked one. */
+function withDefault(containers: Container[]) {
+  const usable = containers.filter(each => !each.readOnly && !each.isSim);
+  const chosen =
+    usable.find(each => each.isDefault) ??
+    usable.find(each => each.type === 'cloud') ??
+    usable[0];
+  return containers.map(each => ({ ...each, isDefault: each === chosen }));
+}
 
 interface Parts {
   platform: PhonePlatform;
@@ -80,7 +90,7 @@ export function createAddressBook({
     if (pictureOf(card.photo) === pictureOf(held.photo)) {
       return { type: 'update', current, card };
     }
-    const photo = card.photo ? await bytesOf(card.photo) : null;
+    const photo = card.photo ? await bytesOf(card.photo) : '';
     return { type: 'update', current, card, photo };
   }
 
@@ -92,7 +102,7 @@ export function createAddressBook({
     },
     canAccessNotes: () => port.canAccessNotes(),
     listContainers: async () =>
-      (await port.listContainers()).map(mapping.toContainer),
+      withDefault((await port.listContainers()).map(mapping.toContainer)),
     async readAll(onPage) {
       const ids = await port.listRecordIds();
       const read = new Set<string>();

@@ -58,7 +58,12 @@ const NAME_PARTS = textKind(
 const NAME: SingleKind = {
   ...NAME_PARTS,
   // Some accounts fill only the display name, which the provider otherwise joins from the parts.
-  read: row => NAME_PARTS.read(row) ?? filled({ givenName: row.data1 }),
+  read: row =>
+    NAME_PARTS.read(
+      row.data2 || row.data3 || row.data4 || row.data5 || row.data6
+        ? row
+        : { ...row, data2: row.data1 },
+    ),
 };
 
 const NICKNAME = textKind({ mimetype: MIME.nickname }, { data1: 'nickname' });

@@ -19,7 +19,7 @@ const deleteRecord = (id: string): AndroidOperation => ({
   id,
 });
 
-function insertRows(rows: Columns[], photo?: string | null, recordId?: string) {
+function insertRows(rows: Columns[], photo?: string, recordId?: string) {
   const insert = (row: Columns): AndroidOperation => ({
     action: 'insert',
     table: 'data',

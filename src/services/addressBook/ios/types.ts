@@ -76,20 +76,21 @@ export interface IosRecord {
   values: IosValues;
 }
 
-/** Null clears a property. */
-export type IosChanges = { [Key in keyof IosValues]?: IosValues[Key] | null };
-
+/**
+ * React Native drops nulls on their way to Objective-C, so a property or the
+ * image is cleared by an empty value: '', [] or a date without parts.
+ */
 export type IosOperation =
   | {
       action: 'add';
       containerIdentifier: string;
-      values: IosChanges;
+      values: IosValues;
       imageData?: string;
     }
   | {
       action: 'update';
       identifier: string;
-      values: IosChanges;
-      imageData?: string | null;
+      values: IosValues;
+      imageData?: string;
     }
   | { action: 'delete'; identifier: string };

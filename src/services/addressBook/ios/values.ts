@@ -7,7 +7,7 @@ import { valueKey } from '../../../domain/contact/fingerprint';
 import type { CalendarDate, Card } from '../../../domain/contact/types';
 import { inverted } from '../labelWords';
 import { IOS_LISTS, readDate, type IosList } from './lists';
-import type { IosChanges, IosTextKey, IosValues, LabeledValue } from './types';
+import type { IosTextKey, IosValues, LabeledValue } from './types';
 
 /** CNContactType. */
 const PERSON = 0;
@@ -86,7 +86,7 @@ function keepingEntries(list: IosList, current: IosValues, card: Card) {
 }
 
 /** The properties to set so that `current` reads as `card`. */
-export function changedValues(current: IosValues, card: Card): IosChanges {
+export function changedValues(current: IosValues, card: Card): IosValues {
   const before = writeValues(readValues(current));
   const after = writeValues(card);
   const keys = Object.keys({ ...before, ...after }) as (keyof IosValues)[];
@@ -95,9 +95,10 @@ export function changedValues(current: IosValues, card: Card): IosChanges {
       .filter(key => valueKey(before[key]) !== valueKey(after[key]))
       .map(key => {
         const list = LISTS_BY_KEY.get(key);
+        const empty = FIELDS_BY_KEY.has(key) ? '' : {};
         return [
           key,
-          list ? keepingEntries(list, current, card) : (after[key] ?? null),
+          list ? keepingEntries(list, current, card) : (after[key] ?? empty),
         ];
       }),
   );
