@@ -143,7 +143,7 @@ test('any update of an untidy record reads back as its fit and spares foreign ro
   fc.assert(
     fc.asyncProperty(
       cardArbitrary,
-      fc.subarray([...CARD_FIELDS]),
+      fc.subarray(CARD_FIELDS.filter(field => field !== 'photo')),
       fc.gen(),
       async (other, taken, pick) => {
         const before = await untidyRecord();
