@@ -1,10 +1,101 @@
+import type { BookState } from '../store/bookStore';
 import type { Core } from '../store/core';
+import { writeBackup } from '../usecases/backups/backUp';
+import { withMarks } from '../usecases/backups/bookEntries';
+import { thinBackups, withBackups } from '../usecases/backups/catalog';
+import { expectGone } from '../usecases/backups/losses';
+import { reviewChanges } from '../usecases/backups/reviewChanges';
+import { readBook } from '../usecases/book/readBook';
 
-// UNBUILT
-export function startAutoSave(
-  _core: Core,
-  _backgroundTask: () => Promise<void>,
-) {}
+// An account that syncs delivers its changes in several goes.
+const SETTLE_MS = 2000;
+// Someone who edits, stars or merges in the app usually goes on to the next.
+const SETTLE_AFTER_OWN_CHANGE_MS = 15_000;
 
-// UNBUILT
-export async function saveIfChanged(_core: Core) {}
+const isOn = (core: Core) => core.settings.getState().autoSave;
+
+/** Compares the book, as last read, with the last backup, and may save it. */
+async function check(core: Core, { save }: { save: boolean }) {
+  const { backups, services } = core;
+  await core.writeLock.waitForUnlock();
+  await withBackups(core, async () => {
+    // During a read, stars already point at ids that the book does not show yet.
+    const book = await core.readLock.runExclusive(() =>
+      withMarks(core, core.book.getState()),
+    );
+    if (book.status !== 'ready') return;
+    const isUnsaved = await reviewChanges(core, book);
+    if (!save || !isOn(core)) return;
+    if (isUnsaved) await writeBackup(core, book, { kind: 'auto' });
+    const checkedAt = services.clock.now().toISOString();
+    await backups.watch.update(watch => ({ ...watch, checkedAt }));
+    backups.status.setState({ autoSaveError: undefined });
+  });
+}
+
+const reportTo = (core: Core) => (autoSaveError: unknown) =>
+  core.backups.status.setState({ autoSaveError });
+
+/** One run of Save every change with no screen. A failure shows in the status. */
+export async function saveIfChanged(core: Core) {
+  if (!isOn(core)) return;
+  await core.writeLock.waitForUnlock();
+  await readBook(core)
+    .then(() => check(core, { save: true }))
+    .catch(reportTo(core));
+}
+
+async function scheduleBackground(core: Core, task: () => Promise<void>) {
+  const { background } = core.services;
+  const answer = await (
+    isOn(core) ? background.start(task) : background.stop()
+  ).catch(() => 'denied');
+  core.backups.status.setState({ backgroundDenied: answer === 'denied' });
+}
+
+/**
+ * Follows every read of the address book: keeps the count of changes and the
+ * losses current, and with Save every change on, saves once things have settled.
+ */
+export function startAutoSave(core: Core, backgroundTask: () => Promise<void>) {
+  const report = reportTo(core);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let saveAt = 0;
+
+  function onChange(settleMs: number) {
+    check(core, { save: false }).catch(report);
+    clearTimeout(timer);
+    if (!isOn(core)) return;
+    saveAt = Math.max(saveAt, Date.now() + settleMs);
+    timer = setTimeout(
+      () => check(core, { save: true }).catch(report),
+      saveAt - Date.now(),
+    );
+  }
+
+  function onBook(now: BookState, before: BookState) {
+    if (now.status !== 'ready' || now.contacts === before.contacts) return;
+    if (!core.writeLock.isLocked()) return onChange(SETTLE_MS);
+    const gone = before.contacts.filter(({ id }) => !now.byId.has(id));
+    if (gone.length > 0) expectGone(core, gone).catch(report);
+    onChange(SETTLE_AFTER_OWN_CHANGE_MS);
+  }
+
+  // During a read, marks only follow their people, and the book comes next.
+  function onMarks() {
+    if (!core.readLock.isLocked()) onChange(SETTLE_AFTER_OWN_CHANGE_MS);
+  }
+
+  core.book.subscribe(onBook);
+  core.favorites.subscribe(onMarks);
+  core.groups.subscribe(onMarks);
+  core.services.device.onForeground(() => (saveAt = 0));
+  core.settings.subscribe((now, before) => {
+    if (now.autoSave === before.autoSave) return;
+    saveAt = 0;
+    onChange(0);
+    scheduleBackground(core, backgroundTask);
+  });
+  if (isOn(core)) scheduleBackground(core, backgroundTask);
+  withBackups(core, () => thinBackups(core)).catch(report);
+}
