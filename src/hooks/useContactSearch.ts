@@ -10,7 +10,9 @@ import { createDerivation, useDerived } from './useDerived';
 /** What to mark in a row: parts of the display name, or another field that matched. */
 export type RowMatch = Partial<Match>;
 
-interface Search<Item> {
+export interface Search<Item> {
+  /** What the results are for. It trails what was typed by a moment. */
+  query: string;
   results: readonly Item[];
   matchOf(card: Card): RowMatch | undefined;
   /** `indexing`: more results may come, so do not yet say that there are none. */
@@ -30,7 +32,12 @@ export function useContactSearch<Item extends Card>(
   const query = useDeferredValue(typed);
   const { latest, isCurrent } = useDerived(indexing, cards);
   const everyone = useMemo<Search<Item>>(
-    () => ({ results: cards, matchOf: () => undefined, status: 'idle' }),
+    () => ({
+      query: '',
+      results: cards,
+      matchOf: () => undefined,
+      status: 'idle',
+    }),
     [cards],
   );
   return useMemo(() => {
@@ -38,6 +45,7 @@ export function useContactSearch<Item extends Card>(
     const found = latest?.value.find(query).map(at => latest.cards[at]) ?? [];
     const stillThere = isCurrent ? undefined : new Set(everyone.results);
     return {
+      query,
       results: stillThere ? found.filter(card => stillThere.has(card)) : found,
       matchOf: card => latest?.value.mark(card, query),
       status: isCurrent ? 'done' : 'indexing',

@@ -52,7 +52,7 @@ test.each([
 
 test('values are counted across spellings, the commonest first', () => {
   expect(countValues(book, 'company')).toEqual([
-    { value: 'Acme', count: 2 },
-    { value: 'Abbey', count: 1 },
+    { key: 'acme', value: 'Acme', count: 2 },
+    { key: 'abbey', value: 'Abbey', count: 1 },
   ]);
 });

@@ -4,7 +4,7 @@ import { normalizeName } from '../contact/normalize';
 import type { Card } from '../contact/types';
 import { remembering } from '../search/spelling';
 
-export const UPCOMING_BIRTHDAY_DAYS = 30;
+const UPCOMING_BIRTHDAY_DAYS = 30;
 
 /** How far before today each period starts. */
 const PERIOD_LENGTHS = {
@@ -15,7 +15,7 @@ const PERIOD_LENGTHS = {
   year: { years: 1 },
 } satisfies Record<string, Duration>;
 
-export type CreatedPeriod = keyof typeof PERIOD_LENGTHS;
+type CreatedPeriod = keyof typeof PERIOD_LENGTHS;
 
 export const CREATED_PERIODS = Object.keys(PERIOD_LENGTHS) as CreatedPeriod[];
 
@@ -28,19 +28,18 @@ export interface Filters {
   created?: CreatedPeriod;
 }
 
-export interface FilterContext<Item> {
+interface FilterContext<Item> {
   now: Date;
   /** Milliseconds since 1970. Undefined for a contact that was there at install. */
   createdAt(card: Item): number | undefined;
 }
 
-export interface ValueCount {
+interface ValueCount {
+  /** The value as `normalizeName` has it. */
+  key: string;
   value: string;
   count: number;
 }
-
-export const hasFilters = (filters: Filters) =>
-  Object.values(filters).some(Boolean);
 
 function soonestBirthdaysFirst<Item extends Card>(
   cards: readonly Item[],
@@ -92,9 +91,9 @@ export function countValues(
     const key = keyOf(value);
     const counted = counts.get(key);
     if (counted) counted.count++;
-    else if (key) counts.set(key, { value: value.trim(), count: 1 });
+    else if (key) counts.set(key, { key, value: value.trim(), count: 1 });
   });
-  return Array.from(counts)
-    .sort((a, b) => b[1].count - a[1].count || (a[0] < b[0] ? -1 : 1))
-    .map(([, counted]) => counted);
+  return [...counts.values()].sort(
+    (a, b) => b.count - a.count || (a.key < b.key ? -1 : 1),
+  );
 }

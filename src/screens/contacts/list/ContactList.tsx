@@ -1,0 +1,142 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NoResults } from '../../../components/ContactChecklist';
+import {
+  Button,
+  EmptyState,
+  List,
+  Skeleton,
+  Text,
+} from '../../../components/ui';
+import type { Contact } from '../../../domain/contact/types';
+import type { Listing } from '../../../domain/listing/sorting';
+import type { Search } from '../../../hooks/useContactSearch';
+import { useBook } from '../../../hooks/useCore';
+import { useListFromTop } from '../../../hooks/useListFromTop';
+import { makeStyles, space } from '../../../theme';
+import { LetterIndex } from './LetterIndex';
+import { ListedContact } from './ListedContact';
+import type { Filtering } from './useFiltering';
+
+/** A contact, or the letter that heads a section. */
+type Item = Contact | string;
+
+/** About a screenful needs no index. */
+const FEWEST_FOR_INDEX = 10;
+
+function withLetters({ cards, sections }: Listing<Contact>) {
+  const parts = sections.flatMap(({ letter, start }, i) => [
+    [letter],
+    cards.slice(start, sections[i + 1]?.start),
+  ]);
+  const headers = sections.map((section, i) => ({
+    ...section,
+    row: section.start + i,
+  }));
+  return {
+    items: ([] as Item[]).concat(...parts),
+    headerRows: headers.map(header => header.row),
+    stops: headers.filter(header => header.inIndex),
+  };
+}
+
+function NobodyFits({ onClear }: { onClear(): void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="funnel-outline"
+      tone="neutral"
+      title={t('filters.nobody')}
+      message={t('filters.nobodyHint')}
+    >
+      <Button variant="soft" label={t('filters.clear')} onPress={onClear} />
+    </EmptyState>
+  );
+}
+
+interface ContactListProps {
+  listing: Listing<Contact>;
+  search: Search<Contact>;
+  filtering: Filtering;
+}
+
+/** Everyone under their letters, or what a search or a filter has left. */
+export const ContactList = memo(function ContactList({
+  listing,
+  search,
+  filtering,
+}: ContactListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { passed, filters } = filtering;
+  const isReading = useBook(book => book.status === 'loading');
+  const list = useListFromTop<Item>(JSON.stringify([search.query, filters]));
+  const lettered = useMemo(() => withLetters(listing), [listing]);
+  const isWhole = search.status === 'idle' && !filtering.isActive;
+  const hasIndex = isWhole && passed.length >= FEWEST_FOR_INDEX;
+  const isGrowing = isReading || search.status === 'indexing';
+
+  const nobody = filtering.isActive ? (
+    <NobodyFits onClear={filtering.clear} />
+  ) : (
+    <NoResults />
+  );
+  const total = isWhole ? (
+    <Text preset="detail" color="muted" align="center" style={styles.total}>
+      {t('common.contactCount', { count: passed.length })}
+    </Text>
+  ) : null;
+
+  return (
+    <View style={styles.fill}>
+      <List<Item>
+        ref={list}
+        data={isWhole ? lettered.items : passed}
+        stickyHeaderIndices={isWhole ? lettered.headerRows : undefined}
+        showsVerticalScrollIndicator={!hasIndex}
+        getItemType={item => typeof item}
+        ListEmptyComponent={isGrowing ? null : nobody}
+        ListFooterComponent={isGrowing ? <Skeleton rows={3} /> : total}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} preset="label" color="accent">
+                {item}
+              </Text>
+              <View style={styles.rule} />
+            </View>
+          ) : (
+            <ListedContact
+              contact={item}
+              match={search.matchOf(item)}
+              showsBirthday={filters.upcomingBirthday}
+              besideIndex={hasIndex}
+            />
+          )
+        }
+      />
+      {hasIndex && (
+        <LetterIndex
+          stops={lettered.stops}
+          onPick={({ row }) => list.current?.scrollToIndex({ index: row })}
+        />
+      )}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    paddingStart: space.md,
+    paddingEnd: space.xl,
+    backgroundColor: colors.background,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  total: { padding: space.lg },
+}));

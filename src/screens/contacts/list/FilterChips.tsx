@@ -1,0 +1,108 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Sheet } from '../../../components/ui';
+import type { Filters, ValueField } from '../../../domain/listing/filters';
+import { space } from '../../../theme';
+import { PeriodChoices, ValueChoices } from './FilterChoices';
+import type { Filtering } from './useFiltering';
+
+type SheetName = ValueField | 'created';
+
+/** The four filters. Three of them open a sheet of choices. */
+export const FilterChips = memo(function FilterChips({
+  filtering,
+}: {
+  filtering: Filtering;
+}) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<SheetName>();
+  const { filters, change } = filtering;
+
+  const titleOf = (name: SheetName) =>
+    t(name === 'created' ? 'filters.created' : `fields.${name}`);
+
+  const sheetChip = (name: SheetName, value: string | undefined) => (
+    <Chip
+      role="button"
+      aria-checked={undefined}
+      aria-label={
+        value && t('filters.chosen', { filter: titleOf(name), value })
+      }
+      aria-expanded={open === name}
+      label={value ?? titleOf(name)}
+      selected={value !== undefined}
+      trailingIcon="chevron-down"
+      onPress={() => setOpen(name)}
+    />
+  );
+
+  function choose(changes: Filters) {
+    change(changes);
+    setOpen(undefined);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {sheetChip('company', filters.company)}
+        {sheetChip('jobTitle', filters.jobTitle)}
+        <Chip
+          icon={filters.upcomingBirthday ? 'gift' : 'gift-outline'}
+          label={t('filters.upcomingBirthday')}
+          selected={filters.upcomingBirthday === true}
+          onPress={() =>
+            change({ upcomingBirthday: !filters.upcomingBirthday })
+          }
+        />
+        {sheetChip(
+          'created',
+          filters.created && t(`filters.periods.${filters.created}`),
+        )}
+      </ScrollView>
+      {filtering.isActive && (
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('filters.clear')}
+          style={styles.clear}
+          onPress={filtering.clear}
+        />
+      )}
+      <Sheet
+        visible={open !== undefined}
+        title={open ? titleOf(open) : ''}
+        subtitle={open === 'created' ? t('filters.createdHint') : undefined}
+        onClose={() => setOpen(undefined)}
+      >
+        {open === 'created' ? (
+          <PeriodChoices filtering={filtering} onChoose={choose} />
+        ) : (
+          open && (
+            <ValueChoices
+              key={open}
+              field={open}
+              filtering={filtering}
+              onChoose={choose}
+            />
+          )
+        )}
+      </Sheet>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+  },
+  chips: { gap: space.sm, paddingHorizontal: space.md },
+  clear: { marginEnd: space.sm },
+});

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ContactRow } from '../../../components/ContactRow';
+import { FavoriteMark } from '../../../components/FavoriteMark';
+import { Badge } from '../../../components/ui';
+import { daysUntilBirthday } from '../../../domain/contact/birthday';
+import type { Contact, PartialDate } from '../../../domain/contact/types';
+import type { RowMatch } from '../../../hooks/useContactSearch';
+import { useFormats } from '../../../hooks/useLocale';
+import { useStar } from '../../../hooks/useStar';
+import { useToday } from '../../../hooks/useToday';
+import { useRoutes } from '../../../navigation/routes';
+import { space } from '../../../theme';
+import { INDEX_WIDTH } from './LetterIndex';
+import { SwipeToStar } from './SwipeToStar';
+
+function Countdown({ birthday }: { birthday: PartialDate }) {
+  const { t } = useTranslation();
+  const count = daysUntilBirthday(birthday, useToday());
+  const label =
+    [t('contacts.birthday.today'), t('contacts.birthday.tomorrow')][count] ??
+    t('contacts.birthday.inDays', { count });
+  return (
+    <View style={styles.countdown}>
+      <Badge
+        icon="gift"
+        tone={count === 0 ? 'warning' : 'accent'}
+        label={label}
+      />
+    </View>
+  );
+}
+
+interface ListedContactProps {
+  contact: Contact;
+  match?: RowMatch;
+  showsBirthday?: boolean;
+  besideIndex: boolean;
+}
+
+/** A row of the Contacts tab: a tap opens the contact, and a swipe flips its star. */
+export const ListedContact = memo(function ListedContact({
+  contact,
+  match,
+  showsBirthday,
+  besideIndex,
+}: ListedContactProps) {
+  const format = useFormats();
+  const routes = useRoutes();
+  const { starred, label, toggle } = useStar(contact);
+  const birthday = showsBirthday ? contact.birthday : undefined;
+  return (
+    <SwipeToStar starred={starred} onSwipe={toggle}>
+      {isSwiping => (
+        <ContactRow
+          testID="contact"
+          card={contact}
+          match={match}
+          subtitle={birthday && format.partialDate(birthday)}
+          trailing={
+            birthday ? (
+              <Countdown birthday={birthday} />
+            ) : (
+              starred && <FavoriteMark />
+            )
+          }
+          style={besideIndex && styles.besideIndex}
+          accessibilityActions={[{ name: 'star', label }]}
+          onAccessibilityAction={toggle}
+          onPress={() => {
+            if (!isSwiping)
+              routes.navigate('ContactDetail', { contactId: contact.id });
+          }}
+        />
+      )}
+    </SwipeToStar>
+  );
+});
+
+const styles = StyleSheet.create({
+  besideIndex: { paddingEnd: INDEX_WIDTH + space.xs },
+  countdown: { maxWidth: '40%' },
+});

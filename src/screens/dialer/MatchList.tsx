@@ -1,0 +1,119 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ContactRow } from '../../components/ContactRow';
+import { FavoriteMark } from '../../components/FavoriteMark';
+import {
+  IconBadge,
+  IconButton,
+  List,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../components/ui';
+import type { Contact } from '../../domain/contact/types';
+import { targetFor } from '../../domain/links/targets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useContactActions } from '../../hooks/useContactActions';
+import type { RowMatch, Search } from '../../hooks/useContactSearch';
+import { useListFromTop } from '../../hooks/useListFromTop';
+import { useFormats } from '../../hooks/useLocale';
+import { useStar } from '../../hooks/useStar';
+import { useRoutes } from '../../navigation/routes';
+import { space } from '../../theme';
+
+function MatchRow({ contact, match }: { contact: Contact; match?: RowMatch }) {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const routes = useRoutes();
+  const { start } = useContactActions();
+  const { starred, choices } = useStar(contact);
+  const number =
+    contact.phones.find(phone => phone.number === match?.detail?.text)
+      ?.number ?? targetFor(contact, 'call', choices)?.value;
+  return (
+    <Stack row gap={0} style={styles.match}>
+      <ContactRow
+        card={contact}
+        match={match}
+        subtitle={number && format.ltr(number)}
+        trailing={starred && <FavoriteMark />}
+        style={styles.fill}
+        onPress={() =>
+          routes.navigate('ContactDetail', { contactId: contact.id })
+        }
+      />
+      {number !== undefined && (
+        <IconButton
+          icon="call-outline"
+          variant="soft"
+          label={t('actions.named.call', { name: format.name(contact) })}
+          onPress={() => start('call', number)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function Hint({ isIdle }: { isIdle: boolean }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.hint}>
+      <IconBadge
+        size={48}
+        name={isIdle ? 'keypad-outline' : 'person-outline'}
+        tone={isIdle ? 'accent' : 'neutral'}
+      />
+      <View>
+        <Text preset="strong" align="center">
+          {t(isIdle ? 'dialer.hint' : 'dialer.noMatches')}
+        </Text>
+        <Text preset="detail" color="muted" align="center">
+          {t(isIdle ? 'dialer.example' : 'dialer.noMatchesHint')}
+        </Text>
+      </View>
+    </ScrollView>
+  );
+}
+
+export const MatchList = memo(function MatchList({
+  matches: { results, matchOf, status, query },
+}: {
+  matches: Search<Contact>;
+}) {
+  const { t } = useTranslation();
+  const list = useListFromTop<Contact>(query);
+  useAnnouncement(
+    status === 'done' && t('common.contactCount', { count: results.length }),
+  );
+  return (
+    <View style={styles.fill}>
+      {results.length > 0 ? (
+        <List
+          ref={list}
+          data={results}
+          renderItem={({ item }) => (
+            <MatchRow contact={item} match={matchOf(item)} />
+          )}
+        />
+      ) : status === 'indexing' ? (
+        <Skeleton rows={3} />
+      ) : (
+        <Hint isIdle={status === 'idle'} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  match: { paddingEnd: space.md },
+  hint: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+  },
+});
