@@ -2,6 +2,7 @@ import type { ListField } from '../../../domain/contact/card';
 import type { Label } from '../../../domain/contact/labels';
 import { isoDate } from '../../../domain/contact/noteLines';
 import type { Card } from '../../../domain/contact/types';
+import { ANDROID_RELATIONS } from '../../../domain/vcard/labelCodes';
 import { filled } from '../filled';
 import { labelFromWords, labelToWords } from '../labelWords';
 import { parseEventDate } from './events';
@@ -147,22 +148,7 @@ export const LIST_KINDS = [
   listKind({
     field: 'relations',
     mimetype: MIME.relation,
-    types: [
-      'assistant',
-      'brother',
-      'child',
-      'Domestic partner',
-      'father',
-      'friend',
-      'manager',
-      'mother',
-      'parent',
-      'partner',
-      'Referred by',
-      'relative',
-      'sister',
-      'spouse',
-    ],
+    types: ANDROID_RELATIONS,
     read: ({ data1: name }) => (name ? { name } : undefined),
     write: ({ name }) => ({ data1: name }),
   }),

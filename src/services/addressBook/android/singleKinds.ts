@@ -55,15 +55,18 @@ const NAME_PARTS = textKind(
   },
 );
 
+const hasNameParts = (row: Columns) =>
+  row.data2 || row.data3 || row.data4 || row.data5 || row.data6;
+
+// Some accounts fill only the display name, data1, which the provider otherwise joins from the parts.
 const NAME: SingleKind = {
   ...NAME_PARTS,
-  // Some accounts fill only the display name, which the provider otherwise joins from the parts.
   read: row =>
-    NAME_PARTS.read(
-      row.data2 || row.data3 || row.data4 || row.data5 || row.data6
-        ? row
-        : { ...row, data2: row.data1 },
-    ),
+    NAME_PARTS.read(hasNameParts(row) ? row : { ...row, data2: row.data1 }),
+  write(card) {
+    const columns = NAME_PARTS.write(card);
+    return hasNameParts(columns) ? columns : { ...columns, data1: undefined };
+  },
 };
 
 const NICKNAME = textKind({ mimetype: MIME.nickname }, { data1: 'nickname' });

@@ -1,6 +1,7 @@
 import type { ListField } from '../../../domain/contact/card';
 import type { Label } from '../../../domain/contact/labels';
 import type { Card, PartialDate } from '../../../domain/contact/types';
+import { APPLE_CODES } from '../../../domain/vcard/labelCodes';
 import { filled } from '../filled';
 import { inverted, labelFromWords, labelToWords } from '../labelWords';
 import type { IosListValues, LabeledValue } from './types';
@@ -8,33 +9,10 @@ import type { IosListValues, LabeledValue } from './types';
 // The values of the CNLabel constants, which iOS translates when it shows them.
 const BUILT_IN = /^_\$!<(.+)>!\$_$/;
 const CODES = new Map<Label, string>(
-  Object.entries({
-    home: 'Home',
-    work: 'Work',
-    school: 'School',
-    other: 'Other',
-    mobile: 'Mobile',
-    main: 'Main',
-    companyMain: 'CompanyMain',
-    homeFax: 'HomeFAX',
-    workFax: 'WorkFAX',
-    otherFax: 'OtherFAX',
-    pager: 'Pager',
-    car: 'Car',
-    homepage: 'HomePage',
-    anniversary: 'Anniversary',
-    assistant: 'Assistant',
-    manager: 'Manager',
-    spouse: 'Spouse',
-    partner: 'Partner',
-    parent: 'Parent',
-    mother: 'Mother',
-    father: 'Father',
-    child: 'Child',
-    brother: 'Brother',
-    sister: 'Sister',
-    friend: 'Friend',
-  }).map(([label, name]) => [label, `_$!<${name}>!$_`]),
+  Object.entries(APPLE_CODES).map(([label, name]) => [
+    label,
+    `_$!<${name}>!$_`,
+  ]),
 );
 const LABELS = inverted(CODES);
 
