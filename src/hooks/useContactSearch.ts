@@ -1,10 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import type { Card } from '../domain/contact/types';
-import { pinyinFor } from '../domain/search/pinyin';
 import { parseQuery } from '../domain/search/query';
 import type { Match } from '../domain/search/ranges';
-import { buildSearchIndex } from '../domain/search/searchIndex';
-import { runPaced } from '../services/pacing';
+import { indexForSearch } from '../usecases/search/indexCards';
 import { createDerivation, useDerived } from './useDerived';
 
 /** What to mark in a row: parts of the display name, or another field that matched. */
@@ -19,9 +17,7 @@ export interface Search<Item> {
   status: 'idle' | 'indexing' | 'done';
 }
 
-const indexing = createDerivation(async cards =>
-  runPaced(buildSearchIndex(cards, await pinyinFor(cards))),
-);
+const indexing = createDerivation(indexForSearch);
 
 /** The cards that match, best first; all of them, in order, for an empty query. */
 export function useContactSearch<Item extends Card>(

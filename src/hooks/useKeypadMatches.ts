@@ -1,9 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Contact } from '../domain/contact/types';
-import { buildKeypadIndex } from '../domain/keypad/keypadIndex';
-import { pinyinFor } from '../domain/search/pinyin';
-import { runPaced } from '../services/pacing';
+import {
+  favoritePositions,
+  indexForKeypad,
+} from '../usecases/search/indexCards';
 import type { Search } from './useContactSearch';
 import { useBook, useCore } from './useCore';
 import { createDerivation, useDerived } from './useDerived';
@@ -11,9 +12,7 @@ import { useContactListing } from './useSortedContacts';
 
 const NOBODY: readonly Contact[] = [];
 
-const indexing = createDerivation(async cards =>
-  runPaced(buildKeypadIndex(cards, await pinyinFor(cards))),
-);
+const indexing = createDerivation(indexForKeypad);
 
 /** Whom the digits spell or reach, favorites first. With no digits, the favorites. */
 export function useKeypadMatches(typed: string): Search<Contact> {
@@ -26,13 +25,10 @@ export function useKeypadMatches(typed: string): Search<Contact> {
   );
   const contacts = latest?.cards ?? NOBODY;
 
-  const starred = useMemo(() => {
-    const positions = new Map(favorites.map(star => [star.contactId, -1]));
-    contacts.forEach(
-      ({ id }, at) => positions.has(id) && positions.set(id, at),
-    );
-    return [...positions.values()].filter(at => at >= 0);
-  }, [contacts, favorites]);
+  const starred = useMemo(
+    () => favoritePositions(contacts, favorites),
+    [contacts, favorites],
+  );
 
   const progress = isCurrent && !isLoading ? 'done' : 'indexing';
   return useMemo(() => {

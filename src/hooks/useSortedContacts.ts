@@ -1,12 +1,6 @@
 import type { Contact } from '../domain/contact/types';
-import {
-  sortCards,
-  sortsByPinyin,
-  type Listing,
-  type SortOrder,
-} from '../domain/listing/sorting';
-import { pinyinFor } from '../domain/search/pinyin';
-import { runPaced } from '../services/pacing';
+import type { Listing, SortOrder } from '../domain/listing/sorting';
+import { listInOrder } from '../usecases/search/indexCards';
 import { useBook, useSetting } from './useCore';
 import { createDerivation, useDerived, type Derivation } from './useDerived';
 import { useLocale } from './useLocale';
@@ -15,12 +9,7 @@ const sortings: Record<string, Derivation<Contact, Listing<Contact>>> = {};
 
 const sortingFor = (order: SortOrder) =>
   (sortings[order.language + order.sortBy] ??= createDerivation(
-    async (contacts: readonly Contact[]) => {
-      const pinyin = sortsByPinyin(order)
-        ? await pinyinFor(contacts)
-        : undefined;
-      return runPaced(sortCards(contacts, order, pinyin));
-    },
+    (contacts: readonly Contact[]) => listInOrder(contacts, order),
   ));
 
 /** Everyone in lettered sections. Undefined until they have first been sorted. */

@@ -62,6 +62,7 @@ function Key({ sign, onKey }: KeypadProps & { sign: string }) {
   return (
     <PadButton
       aria-label={name ?? `${sign} ${letters}`.trim()}
+      testID={`key-${sign}`}
       style={styles.key}
       onPress={() => onKey(sign)}
       hold={
