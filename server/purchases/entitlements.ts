@@ -51,7 +51,7 @@ export function createEntitlements(
          uid = coalesce((TABLE buyer), purchases.uid),
          active = excluded.active,
          replaces = coalesce(excluded.replaces, purchases.replaces),
-         expires_at = excluded.expires_at,
+         expires_at = coalesce(excluded.expires_at, purchases.expires_at),
          checked_at = now()
        RETURNING uid`,
       [
