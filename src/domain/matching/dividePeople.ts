@@ -45,7 +45,9 @@ function untangle<C extends Card>(
       if (partners.has(other)) unite(knot.indexOf(member), knot.indexOf(other));
     }
   });
-  const groups = indexBy(knot, member => [find(knot.indexOf(member))]);
+  // The fullest goes first: a card with both mobiles shows that they are one person's.
+  const fullestFirst = [...knot].sort((a, b) => b.lines.size - a.lines.size);
+  const groups = indexBy(fullestFirst, member => [find(knot.indexOf(member))]);
   return [...groups.values()].flatMap(group => uniteAll(group, fits) ?? group);
 }
 
