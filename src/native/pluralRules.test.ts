@@ -1,7 +1,7 @@
 import { buildSync } from 'esbuild';
 import { createContext, runInContext } from 'node:vm';
 
-// An engine of its own, left with only those parts of Intl that Hermes has.
+// The polyfill that index.js loads, in an engine with only Hermes's parts of Intl.
 const hermes = createContext();
 runInContext(
   `for (const name of Object.getOwnPropertyNames(Intl))
@@ -10,7 +10,7 @@ runInContext(
   hermes,
 );
 const { outputFiles } = buildSync({
-  entryPoints: [`${__dirname}/pluralRules.ts`],
+  entryPoints: ['intl-pluralrules'],
   bundle: true,
   write: false,
 });
