@@ -1,0 +1,43 @@
+const list = (names: string) => names.trim().split(/,\s*/);
+
+export const WOMEN = list(`
+  Abigail Turner, Adriana Costa, Aisha Rahman, Alice Moreau, Amelia Brooks,
+  Anika Sharma, Astrid Nyberg, Ayşe Yıldız, Bianca Romano, Bridget O'Connor,
+  Brooke Sullivan, Camila Duarte, Caroline Webb, Clara Hoffmann, Daisy Thornton,
+  Delphine Roux, Diana Popescu, Eleanor Vance, Elif Şahin, Esther Mensah,
+  Fatima Malik, Femke de Vries, Fiona Gallagher, Freya Dalton, Gabriela Souza,
+  Giulia Bianchi, Greta Müller, Harper Quinn, Hazel Whitfield, Imani Njoroge,
+  Inés Navarro, Iris van Dijk, Jasmine Carter, Joanna Wójcik, Juliette Fabre,
+  Kavya Iyer, Keira Donovan, Lauren Mitchell, Linh Nguyen, Lucía Ortega,
+  Madeline Shaw, Maya Goldberg, Mei Huang, Nadia Petrova, Naomi Fletcher,
+  Nora Eriksen, Odette Laurent, Olivia Bennett, Paloma Reyes, Penelope Grant,
+  Rachel Stein, Renata Oliveira, Ruby Castillo, Saoirse Byrne, Selin Öztürk,
+  Stella Papadakis, Tessa Bakker, Thandi Dlamini, Uma Krishnan, Valentina Rossi,
+  Vivian Cho, Wendy Ashford, Ximena Paredes, Yasmin Farouk, Zoë Hartmann,
+  Élodie Garnier, Cecilia Lombardi, Heidi Zimmermann, Kirsten Møller,
+  Margot Sinclair, Phoebe Lawson, Rosalind Pike, Sienna Walsh, Tara McKenzie,
+  Анна Кузнецова, Ольга Соколова, Мария Лебедева, Наталья Орлова, Дарья Волкова,
+  Юлия Морозова, فاطمة الزهراني, مريم الخطيب, نور العلي, سلمى منصور, هدى النجار,
+  תמר לוי, יעל מזרחי, שירה פרידמן, מיכל אברהם, 秀英 王, 雨桐 李, 欣怡 陈, 淑芬 林,
+  さくら 高橋, 陽菜 伊藤, 由美子 渡辺, 서연 이, 지우 박, 하은 최`);
+
+export const MEN = list(`
+  Aaron Delgado, Adam Whitlock, Ahmed Siddiqui, Alejandro Vega, Andre Baptiste,
+  Anton Weber, Arjun Mehta, Bastien Leroy, Benedict Cole, Bram Visser,
+  Bruno Carvalho, Caleb Morgan, Carlos Mendoza, Connor Walsh, Çağlar Demir,
+  David Rosen, Diego Salazar, Dominic Hayes, Eduardo Lima, Elias Berg,
+  Emre Kaya, Ethan Caldwell, Felix Schneider, Finn Murphy, Francesco Greco,
+  Gareth Pritchard, George Abbott, Gustavo Rocha, Henry Lockwood, Hugo Lefèvre,
+  Ian MacLeod, İbrahim Aydın, Isaac Feldman, Jamal Washington, Javier Molina,
+  Jürgen Krause, Kai Nakamura, Kwame Boateng, Lars Johansson, Liam Porter,
+  Lorenzo Ferrari, Mateo Silva, Miles Davenport, Nathan Pierce, Nikhil Desai,
+  Omar Haddad, Oscar Lindgren, Patrick Doyle, Pieter Jansen, Quentin Blanchard,
+  Rafael Moreno, Rohan Kapoor, Samuel Achebe, Sebastian Vogel, Simon Archer,
+  Theo Marshall, Tobias Richter, Ulrich Baumann, Vincent Tran, Walter Higgins,
+  William Foster, Xavier Dupont, Yusuf Çelik, Zachary Monroe, Desmond Clarke,
+  Joel Ramirez, Kenji Watanabe, Neil Armitage, Preston Yates, Russell Tate,
+  Stefan Kovač, Tristan Boyd, Wesley Chambers, Дмитрий Иванов, Алексей Попов,
+  Сергей Новиков, Михаил Фёдоров, Павел Козлов, Игорь Белов, محمد الأحمد,
+  خالد المصري, يوسف إبراهيم, عمر الشامي, طارق سليمان, דוד ביטון, איתי שפירא,
+  יונתן גולן, אורי רוזן, 浩然 刘, 子轩 赵, 志明 黃, 建国 周, 健太 鈴木, 大輔 中村,
+  翔平 小林, 도윤 정, 준호 강, 현우 윤`);
