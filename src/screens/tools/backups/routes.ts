@@ -1,10 +1,12 @@
-import type {} from '../../../navigation/routes';
+import type { BackupPart } from '../../../hooks/useBackupContents';
+import { BackupScreen } from './BackupScreen';
+import { BackupsScreen } from './BackupsScreen';
 
 declare module '../../../navigation/routes' {
   interface Routes {
     Backups: undefined;
+    Backup: { id: string; part?: BackupPart };
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const backupScreens = {};
+export const backupScreens = { Backups: BackupsScreen, Backup: BackupScreen };

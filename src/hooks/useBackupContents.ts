@@ -1,0 +1,129 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Card } from '../domain/contact/types';
+import {
+  sortCards,
+  sortsByPinyin,
+  type SortOrder,
+} from '../domain/listing/sorting';
+import { pinyinFor } from '../domain/search/pinyin';
+import type { Backup } from '../repositories/backupCatalog';
+import { mapPaced, runPaced, type Progress } from '../services/pacing';
+import {
+  compareWithToday,
+  readSavedCards,
+  type CurrentCard,
+  type SavedCard,
+} from '../usecases/backups/openBackup';
+import { useBook, useCore, useSetting } from './useCore';
+import { useLocale } from './useLocale';
+
+export const BACKUP_PARTS = ['all', 'deleted', 'changed', 'added'] as const;
+
+export type BackupPart = (typeof BACKUP_PARTS)[number];
+
+/** Someone in a backup (`saved`), or someone added since (`current`). */
+export interface BackupPerson extends Card {
+  id: string;
+  saved?: SavedCard;
+  current?: CurrentCard;
+}
+
+// These results are large, and of no use once their screen has closed.
+const LOCAL_READ = {
+  networkMode: 'always',
+  staleTime: Infinity,
+  gcTime: 0,
+  retry: false,
+  structuralSharing: false,
+} as const;
+
+async function sorted(people: BackupPerson[], order: SortOrder) {
+  const pinyin = sortsByPinyin(order) ? await pinyinFor(people) : undefined;
+  return (await runPaced(sortCards(people, order, pinyin))).cards;
+}
+
+/** A backup's people in A–Z order, and then how they differ from today's. */
+export function useBackupContents(backup: Backup) {
+  const core = useCore();
+  const order = {
+    language: useLocale().language,
+    sortBy: useSetting('sortBy'),
+  };
+  const [progress, setProgress] = useState<Progress>();
+
+  const file = useQuery({
+    ...LOCAL_READ,
+    queryKey: ['backupPeople', backup.id, order],
+    async queryFn({ signal }) {
+      const job = { signal, onProgress: setProgress };
+      const cards = await readSavedCards(core, backup, job);
+      const people = await mapPaced(cards, saved => ({
+        ...saved.card,
+        id: String(saved.position),
+        saved,
+      }));
+      return { cards, people: await sorted(people, order) };
+    },
+  });
+
+  const contents = file.data;
+  const changes = useQuery({
+    ...LOCAL_READ,
+    queryKey: ['backupChanges', backup.id, order],
+    queryFn: !contents
+      ? skipToken
+      : async ({ signal }) => {
+          const found = await compareWithToday(core, contents.cards, signal);
+          const gone = new Set<SavedCard | undefined>(found.deleted);
+          const changedTo = new Map<SavedCard | undefined, CurrentCard>(
+            found.changed.map(({ was, now }) => [was, now]),
+          );
+          const added = await mapPaced(found.added, current => ({
+            ...current.contact,
+            current,
+          }));
+          return {
+            deleted: contents.people.filter(({ saved }) => gone.has(saved)),
+            changed: contents.people.filter(({ saved }) =>
+              changedTo.has(saved),
+            ),
+            added: await sorted(added, order),
+            gone,
+            changedTo,
+          };
+        },
+  });
+
+  // Coming back from a restore, the people brought back are no longer deleted.
+  const contacts = useBook(book => book.contacts);
+  const isFocused = useIsFocused();
+  const compareAgain = useEffectEvent(() => contents && changes.refetch());
+  useEffect(() => {
+    if (isFocused) compareAgain();
+  }, [contacts, isFocused]);
+
+  const since = changes.data;
+  return {
+    progress,
+    file,
+    changes,
+    peopleIn: (part: BackupPart): readonly BackupPerson[] | undefined =>
+      part === 'all' ? contents?.people : since?.[part],
+
+    /** What has become of someone, if anything. */
+    fateOf({ saved, current }: BackupPerson): Fate {
+      if (current) return { part: 'added', now: current };
+      if (since?.gone.has(saved)) return { part: 'deleted', was: saved };
+      const now = since?.changedTo.get(saved);
+      return { part: now && 'changed', was: saved, now };
+    },
+  };
+}
+
+export interface Fate {
+  part?: Exclude<BackupPart, 'all'>;
+  was?: SavedCard;
+  now?: CurrentCard;
+}

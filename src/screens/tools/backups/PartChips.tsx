@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/ui';
+import {
+  BACKUP_PARTS,
+  type BackupPart,
+} from '../../../hooks/useBackupContents';
+import { useFormats } from '../../../hooks/useLocale';
+import { space } from '../../../theme';
+
+interface PartChipsProps {
+  value: BackupPart;
+  /** Undefined while it is being counted. */
+  countOf(part: BackupPart): number | undefined;
+  onChange(part: BackupPart): void;
+}
+
+export function PartChips({ value, countOf, onChange }: PartChipsProps) {
+  const { t } = useTranslation();
+  const format = useFormats();
+
+  function labelOf(part: BackupPart) {
+    const name = t(`backup.parts.${part}`);
+    const count = countOf(part);
+    return count === undefined
+      ? name
+      : t('backup.partWithCount', { part: name, number: format.number(count) });
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t('backup.show')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {BACKUP_PARTS.map(part => (
+          <Chip
+            key={part}
+            role="radio"
+            label={labelOf(part)}
+            selected={part === value}
+            onPress={() => onChange(part)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: space.sm, paddingHorizontal: space.md },
+});

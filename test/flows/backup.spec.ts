@@ -1,0 +1,192 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '../support/fixtures';
+import { person } from '../support/people';
+import type { PhoneDriver } from '../support/phoneDriver';
+
+const NAMES = [
+  'Ana Ruiz',
+  'Bob Stone',
+  'Cleo Marsh',
+  'Dev Rao',
+  'Edda Voss',
+  'Femi Obi',
+  'Gus Hale',
+  'Hana Sato',
+  'Ivo Petrov',
+  'Jude Quinn',
+];
+const contacts = NAMES.map((name, i) =>
+  person(name, { mobile: `60011122${i}` }),
+);
+
+async function openBackups(phone: PhoneDriver) {
+  await phone.tab('Tools');
+  await phone.tap('Backups');
+}
+
+const cards = ({ page }: PhoneDriver, kind: string) =>
+  page.getByRole('button', { name: `${kind} backup` });
+
+const shown = ({ page }: PhoneDriver, text: string) =>
+  page.getByText(text).filter({ visible: true }).last();
+
+const backupFiles = (phone: PhoneDriver) =>
+  phone.run(({ phone }) => phone.files.list('/documents/backups'));
+
+const recordIds = async (phone: PhoneDriver) =>
+  (await phone.contacts()).map(contact => contact.records[0].id);
+
+const editInSystemApp = async (phone: PhoneDriver) =>
+  phone.run(
+    ({ phone }, [id]) =>
+      phone.contacts.edit(id, card => ({ ...card, company: 'Acme' })),
+    await recordIds(phone),
+  );
+
+test('acceptance 5: backup and export', async ({ phone, page }) => {
+  await page.setViewportSize({ width: 1280, height: 960 });
+  await phone.open({ contacts, hidePanel: false });
+  await openBackups(phone);
+  await phone.tap('Back up now');
+  await expect(
+    shown(phone, '10 contacts backed up and verified'),
+  ).toBeVisible();
+  expect(
+    await phone.run(({ phone }) => phone.system.getState().haptics),
+  ).toContain('success');
+  await phone.tap('Manual backup');
+  await phone.tap('Export', await phone.dialog());
+  await phone.tap('Mail');
+  await expect(page.getByText('Mail draft')).toBeVisible();
+
+  const downloading = page.waitForEvent('download');
+  await phone.tap('Download contacts-');
+  const attachment = await downloading;
+  expect(attachment.suggestedFilename()).toMatch(/^contacts-\d{8}-\d{4}\.vcf$/);
+  const text = await readFile(await attachment.path(), 'utf8');
+  expect(text.match(/^BEGIN:VCARD/gm)).toHaveLength(10);
+  expect(text.match(/(?<=^FN:).*/gm)).toEqual(NAMES);
+});
+
+test('acceptance 11: save every change', async ({ phone, page }) => {
+  await phone.open({ contacts });
+  await openBackups(phone);
+  await page.getByRole('switch', { name: 'Save every change' }).click();
+  await expect(cards(phone, 'Automatic')).toHaveCount(1);
+  await expect(shown(phone, 'Last checked just now')).toBeVisible();
+
+  await editInSystemApp(phone);
+  await phone.restart();
+  await openBackups(phone);
+  await expect(cards(phone, 'Automatic')).toHaveCount(2);
+});
+
+test('background refresh has saved a change by the time it ends', async ({
+  phone,
+}) => {
+  await phone.open({ contacts, settings: { autoSave: true } });
+  const refresh = () =>
+    phone.run(({ phone }) => phone.system.getState().backgroundTask!());
+  await refresh();
+  await refresh();
+  expect(await backupFiles(phone)).toHaveLength(1);
+  await editInSystemApp(phone);
+  await refresh();
+  expect(await backupFiles(phone)).toHaveLength(2);
+});
+
+test('the first backup is offered once, after access is granted', async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ contacts, access: 'undetermined' });
+  await phone.tap('Continue');
+  await phone.tap('Back up now', await phone.dialog());
+  await expect(shown(phone, '10 contacts backed up')).toBeVisible();
+  await phone.restart();
+  await phone.tab('Tools');
+  await expect(shown(phone, 'Nothing has changed since')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a cancelled backup leaves no file', async ({ phone }) => {
+  await phone.open({ contacts });
+  await phone.tab('Tools');
+  // A slow disk, which answers once the user returns to the app.
+  await phone.run(({ phone }) => {
+    const { appendText } = phone.files;
+    phone.files.appendText = async (path, text) => {
+      await Promise.all([
+        appendText(path, text),
+        text && new Promise<void>(phone.services.device.onForeground),
+      ]);
+    };
+  });
+  await phone.tap('Back up now');
+  await expect
+    .poll(async () => (await backupFiles(phone))[0]?.sizeBytes)
+    .toBeTruthy();
+  await phone.tap('Cancel');
+  await phone.returnToApp();
+  await expect(shown(phone, 'Backup cancelled')).toBeVisible();
+  expect(await backupFiles(phone)).toEqual([]);
+});
+
+test('low space warns, and a full disk says so', async ({ phone }) => {
+  await phone.open({ contacts });
+  await phone.run(({ phone }) => phone.files.setFreeBytes(49e6));
+  await phone.tab('Tools');
+  await expect(shown(phone, 'Only 49 MB is free')).toBeVisible();
+  await phone.run(({ phone }) => phone.files.setFreeBytes(200));
+  await phone.tap('Back up now');
+  await expect(shown(phone, 'This phone is out of space')).toBeVisible();
+  await expect(shown(phone, 'No backup yet')).toBeVisible();
+});
+
+test('vanished contacts come back from the last backup that had them', async ({
+  phone,
+}) => {
+  await phone.open({ contacts, settings: { autoSave: true } });
+  await openBackups(phone);
+  await expect(cards(phone, 'Automatic')).toHaveCount(1);
+  await phone.run(
+    ({ phone }, ids) => phone.contacts.remove(ids.slice(4)),
+    await recordIds(phone),
+  );
+  await expect(cards(phone, 'Automatic')).toHaveCount(2);
+  await expect(shown(phone, '6 contacts have disappeared')).toBeVisible();
+  await phone.tap('See who is missing');
+  await expect(shown(phone, 'Edda Voss')).toBeVisible();
+  await expect(shown(phone, 'Bring back 6 contacts')).toBeVisible();
+});
+
+test('a backup is searched, shows a change, and is deleted', async ({
+  phone,
+  page,
+}) => {
+  await phone.open({ contacts });
+  await openBackups(phone);
+  await phone.tap('Back up now');
+  await expect(cards(phone, 'Manual')).toHaveCount(1);
+  await editInSystemApp(phone);
+  await expect(shown(phone, '1 contact has changed since')).toBeVisible();
+
+  await phone.tap('Manual backup');
+  await phone.tap('Open', await phone.dialog());
+  await page.getByRole('searchbox').fill('ruiz');
+  await expect(page.getByRole('button', { name: 'Bob Stone' })).toHaveCount(0);
+  await phone.tap('Ana Ruiz');
+  const sheet = await phone.dialog();
+  await expect(sheet).toContainText(/Company\s*Before\s*None\s*Now\s*Acme/);
+  await phone.tap('Close', sheet);
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await phone.tap('Manual backup');
+  await phone.tap('Delete', await phone.dialog());
+  await phone.tap(
+    'Delete',
+    page.getByRole('dialog', { name: 'Delete this backup?' }),
+  );
+  await expect(shown(phone, 'No backup yet')).toBeVisible();
+  expect(await backupFiles(phone)).toEqual([]);
+});
