@@ -5,11 +5,9 @@ export const escapeText = (text: string) =>
 
 /** Apple and Google also escape colons and quotes. Any other backslash is text. */
 export const unescapeText = (text: string) =>
-  text.includes('\\')
-    ? text.replace(/\\([\\,;:"'nN])/g, (_, found: string) =>
-        found === 'n' || found === 'N' ? '\n' : found,
-      )
-    : text;
+  text.replace(/\\([\\,;:"'nN])/g, (_, found: string) =>
+    found === 'n' || found === 'N' ? '\n' : found,
+  );
 
 function endsInEscape(text: string) {
   let start = text.length;

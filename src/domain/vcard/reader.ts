@@ -3,10 +3,11 @@ import { cardTooLarge, checkFileLimits, MAX_CARD_BYTES } from './limits';
 import { createCardSplitter } from './reading/cardSplitter';
 import { createLineSplitter } from './reading/lineSplitter';
 import { readCard } from './reading/readCard';
-import type { ReadEntry, ReadSummary } from './types';
+import type { Notice, ReadEntry, ReadSummary } from './types';
 
 /** Enough for a mail's headers or a title before the first card. */
 const MAX_PREAMBLE_BYTES = 1024 * 1024;
+const UNFINISHED: Notice = { kind: 'unfinishedCard', property: 'END' };
 
 /**
  * Reads vCard 2.1, 3.0 and 4.0 from chunks that may be cut anywhere, and holds no
@@ -16,14 +17,15 @@ export function createVCardReader() {
   let finished: ReadEntry[] = [];
   let count = 0;
   let sizeBytes = 0;
-  const cards = createCardSplitter((contentLines, hasEnd) => {
-    const source = { position: count++, hasEnd, isUtf16: lines.isUtf16() };
-    checkFileLimits(count, sizeBytes);
-    finished.push(readCard(contentLines, source));
+  const cards = createCardSplitter((properties, hasEnd) => {
+    const entry = readCard(properties, count++, lines.isUtf16());
+    if (!hasEnd) entry.notices = [...entry.notices, UNFINISHED];
+    finished.push(entry);
   });
   const lines = createLineSplitter(cards.addLine);
 
   function takeFinished() {
+    checkFileLimits(count, sizeBytes);
     const entries = finished;
     finished = [];
     return entries;
@@ -33,7 +35,6 @@ export function createVCardReader() {
     /** The cards that this chunk completes. */
     push(chunk: Uint8Array): ReadEntry[] {
       sizeBytes += chunk.length;
-      checkFileLimits(count, sizeBytes);
       lines.push(chunk);
       if (count === 0 && !cards.isInCard() && sizeBytes > MAX_PREAMBLE_BYTES) {
         throw new Problem('notVCard');
@@ -48,7 +49,7 @@ export function createVCardReader() {
       const cutOff =
         cards.isCutOff() ||
         (lastLine !== '' && 'BEGIN:VCARD'.startsWith(lastLine));
-      if (count === 0 && cards.hasSeenText()) {
+      if (count === 0 && (cutOff || cards.hasOtherText())) {
         throw new Problem(cards.isCutOff() ? 'vcardNoWholeCard' : 'notVCard');
       }
       return { entries: takeFinished(), count, cutOff };

@@ -1,16 +1,7 @@
 import { cardTooLarge, MAX_CARD_BYTES, MAX_CARD_VALUES } from '../limits';
-import { createHeadParser, type Head } from './head';
+import { createHeadParser, NO_HEAD, type Head } from './head';
+import type { Property } from './property';
 
-/** A property's lines, joined but not yet decoded. */
-export interface ContentLine {
-  /** Undefined for a line that is no property. */
-  head: Head | undefined;
-  bytes: string;
-  lineNumber: number;
-}
-
-const SPACE = 32;
-const TAB = 9;
 // Files that were joined end to end have a byte order mark before any card.
 const BEGIN = /^(?:\xef\xbb\xbf)*([ \t]*)BEGIN[ \t]*:[ \t]*VCARD([ \t]*)$/i;
 const END = /^END[ \t]*:[ \t]*VCARD/i;
@@ -20,36 +11,39 @@ const FOLDED_ESCAPE = /^[ \t](?==(?:[89AB]|0A))/i;
 
 /** Joins folded lines and gathers them into cards. Text between cards is passed over. */
 export function createCardSplitter(
-  onCard: (lines: ContentLine[], hasEnd: boolean) => void,
+  onCard: (lines: Property[], hasEnd: boolean) => void,
 ) {
   const headOf = createHeadParser();
-  const seen = { text: false, endWithoutBegin: false };
+  const seen = { otherText: false, endWithoutBegin: false };
   let lineNumber = 0;
-  let card: ContentLine[] | undefined;
+  let card: Property[] | undefined;
   let cardBytes = 0;
   /** How many cards are open within this one: vCard 2.1 nests an AGENT's. */
   let depth = 0;
   /** Space around BEGIN. While every line has it too, it is not part of the text. */
   let indent = '';
   let padding = '';
-  let open: ContentLine | undefined;
-  let isHeadOpen = false;
+  let open: Property | undefined;
+  let awaitsColon = false;
   let afterSoftBreak = false;
 
-  function begin(line: string) {
-    const margins = BEGIN.exec(line);
-    seen.text ||= !BLANK.test(line);
-    seen.endWithoutBegin ||= !margins && END.test(line);
-    if (!margins) return;
+  function begin(spaceBefore: string, spaceAfter: string) {
     card = [];
     cardBytes = 0;
-    indent = margins[1];
-    padding = margins[2];
+    indent = spaceBefore;
+    padding = spaceAfter;
   }
 
-  function finish(lines: ContentLine[], hasEnd: boolean) {
+  function lookForBegin(line: string) {
+    if (line === 'BEGIN:VCARD') return begin('', '');
+    const margins = BEGIN.exec(line);
+    if (margins) return begin(margins[1], margins[2]);
+    seen.otherText ||= !BLANK.test(line);
+    seen.endWithoutBegin ||= END.test(line);
+  }
+
+  function finish(lines: Property[], hasEnd: boolean) {
     card = open = undefined;
-    for (const line of lines) line.head ??= headOf(line.bytes);
     onCard(lines, hasEnd);
   }
 
@@ -60,45 +54,56 @@ export function createCardSplitter(
     return line.slice(indent.length, line.length - padding.length);
   }
 
-  function append(to: ContentLine, piece: string) {
-    if (isHeadOpen && piece.includes(':')) {
-      to.head = headOf(to.bytes + piece);
-      isHeadOpen = false;
-    }
+  /** Takes off the = with which quoted-printable says that the next line goes on. */
+  function withoutSoftBreak(head: Head, piece: string) {
     afterSoftBreak =
-      to.head?.encoding === 'quotedPrintable' && piece.trimEnd().endsWith('=');
-    to.bytes += afterSoftBreak ? piece.trimEnd().slice(0, -1) : piece;
+      head.encoding === 'quotedPrintable' && piece.trimEnd().endsWith('=');
+    return afterSoftBreak ? piece.trimEnd().slice(0, -1) : piece;
   }
 
-  function startProperty(lines: ContentLine[], line: string) {
-    const head = headOf(line);
-    const isEnd = head?.name === 'END' && END.test(line);
-    const isBegin = (!head || head.name === 'BEGIN') && BEGIN.test(line);
-    if (open && (depth > 0 || (isBegin && open.head?.name === 'AGENT'))) {
+  function append(to: Property, piece: string) {
+    // A head may be folded too. Parsing it at every fold would take quadratic time.
+    if (awaitsColon && piece.includes(':')) {
+      to.head = headOf(to.bytes + piece);
+      awaitsColon = false;
+    }
+    to.bytes += withoutSoftBreak(to.head, piece);
+  }
+
+  /** Handles a line that is not a property of this card. False for any other. */
+  function takeStructure(lines: Property[], head: Head, line: string) {
+    const isEnd = END.test(line);
+    const isBegin = BEGIN.test(line);
+    if (open && (depth > 0 || (isBegin && open.head.name === 'AGENT'))) {
       depth += Number(isBegin) - Number(isEnd);
       open.bytes += `\n${line}`;
-    } else if (isEnd) {
-      finish(lines, true);
-      if (line !== 'END:VCARD') begin(line.replace(END, '').trimStart());
-    } else if (isBegin) {
-      if (lines.length > 0) finish(lines, false);
-      begin(line);
-    } else if (!head && open?.head?.encoding === 'base64') {
+    } else if (isEnd || isBegin) {
+      if (isEnd || lines.length > 0) finish(lines, isEnd);
+      lookForBegin(line.replace(END, '').trimStart());
+    } else if (head === NO_HEAD && open?.head.encoding === 'base64') {
       open.bytes += line;
     } else {
-      open = { head, bytes: '', lineNumber };
-      isHeadOpen = false;
-      append(open, line);
-      isHeadOpen = !head;
-      if (head?.name === 'AGENT' && BEGIN.test(line.slice(head.length)))
-        depth++;
-      if (lines.push(open) > MAX_CARD_VALUES) throw cardTooLarge();
+      if (head.name === 'AGENT' && BEGIN.test(line.slice(head.length))) depth++;
+      return false;
     }
+    return true;
+  }
+
+  function startProperty(lines: Property[], line: string) {
+    if (open?.head === NO_HEAD) open.head = headOf(open.bytes);
+    if (line === 'END:VCARD' && depth === 0) return finish(lines, true);
+    const head = headOf(line);
+    if ((head.mayBeStructure || depth > 0) && takeStructure(lines, head, line))
+      return;
+    awaitsColon = head === NO_HEAD;
+    const bytes = head.encoding ? withoutSoftBreak(head, line) : line;
+    open = { head, bytes, lineNumber, value: '' };
+    if (lines.push(open) > MAX_CARD_VALUES) throw cardTooLarge();
   }
 
   function addLine(physical: string) {
     lineNumber++;
-    if (!card) return begin(physical);
+    if (!card) return lookForBegin(physical);
     cardBytes += physical.length + 1;
     if (cardBytes > MAX_CARD_BYTES) throw cardTooLarge();
     const line = indent || padding ? withoutMargins(physical) : physical;
@@ -106,8 +111,8 @@ export function createCardSplitter(
       return append(open, line.replace(FOLDED_ESCAPE, ''));
     }
     if (line === '') return;
-    const first = line.charCodeAt(0);
-    if (first !== SPACE && first !== TAB) startProperty(card, line);
+    const first = line[0];
+    if (first !== ' ' && first !== '\t') startProperty(card, line);
     else if (open) append(open, line.slice(1));
     else if (line.trim() !== '') startProperty(card, line.trimStart());
   }
@@ -116,6 +121,6 @@ export function createCardSplitter(
     addLine,
     isInCard: () => card !== undefined,
     isCutOff: () => card !== undefined || seen.endWithoutBegin,
-    hasSeenText: () => seen.text,
+    hasOtherText: () => seen.otherText,
   };
 }

@@ -2,7 +2,6 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   isomorphicDecode,
   isomorphicEncode,
-  normalizeEncoding,
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
@@ -10,6 +9,8 @@ import { Problem } from '../../problem';
 
 // V8 keeps a slice of this length or more as a view into the string it came from.
 const SHORTEST_VIEW = 13;
+// Includes the ESC with which ISO-2022-JP leaves ASCII.
+const BEYOND_ASCII = /[^ -~\t\n\r]/;
 
 /** A copy of a slice, so that keeping it does not keep its whole chunk of the file. */
 export const detach = (slice: string) =>
@@ -29,26 +30,22 @@ export function undoBase64(text: string) {
   }
 }
 
-// The Encoding Standard files the charsets that it will not decode under "replacement".
-const isKnown = (charset: string) =>
-  (normalizeEncoding(charset) ?? 'replacement') !== 'replacement';
-
 /** Bytes that the charset lacks become U+FFFD. */
 export const decodeLeniently = (bytes: string, charset = 'utf-8') =>
   new TextDecoder(charset).decode(isomorphicEncode(bytes));
 
 /** The text of a string of bytes, or undefined if they are not in this charset. */
-export function decodeStrictly(bytes: string, charset?: string) {
-  if (charset !== undefined && !isKnown(charset)) {
-    throw new Problem('vcardUnknownCharset', { charset: charset.slice(0, 40) });
-  }
+export function decodeStrictly(bytes: string, charset: string | undefined) {
   try {
-    return charset === undefined
-      ? utf8toString(isomorphicEncode(bytes))
-      : new TextDecoder(charset, { fatal: true }).decode(
-          isomorphicEncode(bytes),
-        );
-  } catch {
-    return undefined;
+    // On Hermes this pair decodes a short value eight times as fast as TextDecoder.
+    // Its result is a new string too, and so needs no `detach`.
+    if (!charset) return decodeURIComponent(escape(bytes));
+    if (!BEYOND_ASCII.test(bytes)) return detach(bytes);
+    return new TextDecoder(charset, { fatal: true }).decode(
+      isomorphicEncode(bytes),
+    );
+  } catch (error) {
+    if (!(error instanceof RangeError && charset)) return undefined;
+    throw new Problem('vcardUnknownCharset', { charset: charset.slice(0, 40) });
   }
 }

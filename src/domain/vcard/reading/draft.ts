@@ -15,6 +15,8 @@ export interface Draft {
   accounts: CardAccount[] | undefined;
   /** Properties that describe another of their group, by `GROUP.NAME`. */
   companions: Map<string, Property> | undefined;
+  /** An FN or LABEL may say more than the fields do. */
+  hasFormatted: boolean;
 }
 
 export type PropertyReader = (draft: Draft, property: Property) => void;
@@ -58,6 +60,8 @@ export function keepAsExtra(
   add(draft, 'extras', { name: property.head.name, value });
 }
 
+const joined = (parts: string[]) => parts.filter(Boolean).join(', ');
+
 /** Fills fields that belong together. If they hold other text, this becomes an extra. */
 export function fill(
   draft: Draft,
@@ -66,20 +70,15 @@ export function fill(
   parts: string[],
 ) {
   const { card } = draft;
-  if (parts.length > fields.length) {
-    parts.push(
-      parts
-        .splice(fields.length - 1)
-        .filter(Boolean)
-        .join(', '),
-    );
-  }
-  for (let i = 0; i < parts.length; i++) {
-    if (parts[i] && (card[fields[i]] ?? parts[i]) !== parts[i]) {
-      return keepAsExtra(draft, property, parts.filter(Boolean).join(', '));
+  const count = fields.length;
+  if (parts.length > count) parts.push(joined(parts.splice(count - 1)));
+  for (let i = 0; i < count; i++) {
+    const part = parts[i];
+    if (part && (card[fields[i]] ?? part) !== part) {
+      return keepAsExtra(draft, property, joined(parts));
     }
   }
-  for (let i = 0; i < parts.length; i++) {
+  for (let i = 0; i < count; i++) {
     if (parts[i]) card[fields[i]] = parts[i];
   }
 }

@@ -1,9 +1,5 @@
 import { makeCard, TEXT_FIELDS } from '../../contact/card';
-import {
-  displayName,
-  isFamilyNameFirst,
-  personName,
-} from '../../contact/names';
+import { isFamilyNameFirst, personName } from '../../contact/names';
 import { normalizeName, phoneDigits } from '../../contact/normalize';
 import type { Card } from '../../contact/types';
 import { ADDRESS_PARTS } from '../addresses';
@@ -55,30 +51,34 @@ const nameTexts = (card: Card) => [
   ...card.phones.map(phone => phone.number),
 ];
 
-export function readFormattedNames(
-  draft: Draft,
-  properties: Property[],
-  hasNameProperty: boolean,
-) {
-  const { card } = draft;
-  let repeats: ReturnType<typeof repeatsOf> | undefined;
-  for (let i = 0; i < properties.length; i++) {
-    const name = textOf(properties[i]);
-    if (i === 0) {
-      const { givenName, familyName } = card;
-      if (givenName && name === `${givenName} ${familyName}`) continue;
-      if (hasNameProperty && name === displayName(card)) continue;
-      if (personName(card) === '' && name.trim() !== '') {
-        if (!standsInForName(card, name)) takeName(card, name.trim());
-        continue;
-      }
-    }
-    repeats ??= repeatsOf(nameTexts(card));
-    if (!repeats(name)) keepAsExtra(draft, properties[i]);
+/** True when the name is the card's own, or has now become it. */
+function settleName(card: Card, name: string, all: Property[]) {
+  const ownName = personName(card);
+  if (ownName !== '') return name === ownName;
+  // An N that is there but empty says that the nickname is all there is.
+  const isNickname =
+    name === card.nickname && all.some(({ head }) => head.name === 'N');
+  if (name.trim() !== '' && !isNickname && !standsInForName(card, name)) {
+    takeName(card, name.trim());
+  }
+  return true;
+}
+
+const named = (name: string, all: Property[]) =>
+  all.filter(({ head, value }) => head.name === name && value !== '');
+
+function readNames(draft: Draft, all: Property[]) {
+  const names = named('FN', all);
+  if (names[0] && settleName(draft.card, textOf(names[0]), all)) names.shift();
+  if (names.length === 0) return;
+  const repeats = repeatsOf(nameTexts(draft.card));
+  for (const name of names) {
+    if (!repeats(textOf(name))) keepAsExtra(draft, name);
   }
 }
 
-export function readAddressLabels(draft: Draft, properties: Property[]) {
+function readAddressLabels(draft: Draft, properties: Property[]) {
+  if (properties.length === 0) return;
   const { addresses } = draft.card;
   const labels = new Set(addresses.map(address => address.label));
   const repeats = repeatsOf([
@@ -92,4 +92,16 @@ export function readAddressLabels(draft: Draft, properties: Property[]) {
     if (labels.has(label)) keepAsExtra(draft, property);
     else add(draft, 'addresses', { label, street });
   }
+}
+
+/** The usual FN, which needs no second look. */
+export const isPlainName = ({ card }: Draft, { value }: Property) =>
+  card.givenName !== undefined &&
+  (value === card.givenName + ' ' + (card.familyName ?? '') ||
+    value === personName(card));
+
+/** Runs after all other properties are read. */
+export function readFormattedFields(draft: Draft, all: Property[]) {
+  readNames(draft, all);
+  readAddressLabels(draft, named('LABEL', all));
 }

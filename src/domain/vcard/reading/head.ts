@@ -12,14 +12,34 @@ export interface Head {
   /** Upper case, like the name and the names of parameters. '' for none. */
   group: string;
   name: string;
+  /** The line may begin or end a card, or belong to the line before it. */
+  mayBeStructure: boolean;
   types: readonly string[];
   parameters: ReadonlyMap<string, string>;
   /** The label that the types stand for. */
   label: Label;
   encoding: 'base64' | 'quotedPrintable' | undefined;
+  /** Base64 that stands for a file. Old phones write names and notes in it too. */
+  isBinary: boolean;
+  /** Undefined for UTF-8. */
   charset: string | undefined;
   exactValue: string | undefined;
 }
+
+/** The head of a line that is no property. */
+export const NO_HEAD: Head = {
+  length: 0,
+  group: '',
+  name: 'X-UNREADABLE-LINE',
+  mayBeStructure: true,
+  types: [],
+  parameters: new Map(),
+  label: '',
+  encoding: undefined,
+  isBinary: false,
+  charset: undefined,
+  exactValue: undefined,
+};
 
 const NAME = /^(?:([\w.-]+)\.)?([\w-]+)[ \t]*(?=[;:])/;
 const BARE_ENCODING = /^(b|base64|quoted-printable|[78]bit)$/i;
@@ -31,6 +51,7 @@ const ENCODINGS = new Map<string | undefined, Head['encoding']>([
   ['BASE64', 'base64'],
   ['QUOTED-PRINTABLE', 'quotedPrintable'],
 ]);
+const MEDIA = /^(PHOTO|LOGO|SOUND|KEY|X-.*)$/;
 const MOST_REMEMBERED = 2000;
 const LONGEST_REMEMBERED = 120;
 
@@ -57,10 +78,10 @@ function scanParameters(line: string, start: number) {
   return { parameters, end };
 }
 
-function parseHead(line: string): Head | undefined {
+function parseHead(line: string): Head {
   const named = NAME.exec(line);
   const scanned = named && scanParameters(line, named[0].length);
-  if (!scanned) return undefined;
+  if (!scanned) return NO_HEAD;
 
   const types: string[] = [];
   const parameters = new Map<string, string>();
@@ -83,34 +104,36 @@ function parseHead(line: string): Head | undefined {
     }
   }
   const typeTexts = types.map(parameterText).filter(Boolean);
+  const name = detach(named[2]).toUpperCase();
+  const encoding = ENCODINGS.get(parameters.get('ENCODING')?.toUpperCase());
+  const charset = parameters.get('CHARSET') || 'utf-8';
   return {
     length: scanned.end + 1,
     group: detach(named[1] ?? '').toUpperCase(),
-    name: detach(named[2]).toUpperCase(),
+    name,
+    mayBeStructure: name === 'BEGIN' || name === 'END' || name === 'AGENT',
     types: typeTexts,
     parameters,
     label: labelFromTypes(typeTexts),
-    encoding: ENCODINGS.get(parameters.get('ENCODING')?.toUpperCase()),
-    charset: parameters.get('CHARSET') || undefined,
+    encoding,
+    isBinary: encoding === 'base64' && MEDIA.test(name),
+    charset: /^utf-?8$/i.test(charset) ? undefined : charset,
     exactValue: parameters.get(EXACT),
   };
 }
 
-/**
- * Gives a line's head, or undefined if the line is no property. A file repeats a
- * few dozen heads thousands of times, so each is parsed once.
- */
+/** A file repeats a few dozen heads thousands of times, so each is parsed once. */
 export function createHeadParser() {
   const known = new Map<string, Head>();
-  return (line: string): Head | undefined => {
+  return (line: string): Head => {
     const colon = line.indexOf(':');
-    if (colon < 0) return undefined;
+    if (colon < 0) return NO_HEAD;
     if (colon > LONGEST_REMEMBERED) return parseHead(line);
     const text = line.slice(0, colon);
     let head = known.get(text);
     if (head) return head;
     head = parseHead(line);
-    if (head?.length === colon + 1) {
+    if (head.length === colon + 1) {
       if (known.size === MOST_REMEMBERED) known.clear();
       known.set(detach(text), head);
     }

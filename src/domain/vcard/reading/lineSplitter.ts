@@ -40,7 +40,8 @@ export function createLineSplitter(onLine: (line: string) => void) {
       if (back < 0) back = Infinity;
       const end = back < feed ? back : feed;
       if (end > length) break;
-      onLine(unfinished + text.slice(start, end));
+      const line = text.slice(start, end);
+      onLine(start === 0 ? unfinished + line : line);
       unfinished = '';
       const endsAtFeed =
         feed <= end + 1 || (feed === end + 2 && text[end + 1] === '\r');

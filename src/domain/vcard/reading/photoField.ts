@@ -1,9 +1,9 @@
 import { keepAsExtra, notify, type PropertyReader } from './draft';
-import { isBinary, textOf } from './property';
+import { textOf } from './property';
 
 const NOT_BASE64 = /[^A-Za-z0-9+/]/;
-const DATA_URI = /^\s*data:[^,]*,/i;
-const LINK = /^\s*[a-z][\w+.-]{0,20}\\?:/i;
+export const DATA_URI = /^data:[^,]*,/i;
+const LINK = /^[a-z][\w+.-]{0,20}\\?:/i;
 
 /** Without spaces and with its padding, or undefined if it is not base64. */
 function tidyBase64(text: string): string | undefined {
@@ -22,7 +22,7 @@ function tidyBase64(text: string): string | undefined {
 /** A photo that is only a link is kept as that link, and never fetched. */
 export const readPhoto: PropertyReader = (draft, property) => {
   const { card } = draft;
-  const text = isBinary(property.head) ? property.value : textOf(property);
+  const text = property.head.isBinary ? property.value : textOf(property);
   const prefix = DATA_URI.exec(text)?.[0];
   if (!prefix && LINK.test(text)) {
     notify(draft, 'linkedPhoto', property);

@@ -1,9 +1,9 @@
 import { makeCard } from '../../contact/card';
+import type { ExtraProperty } from '../../contact/types';
 import { ADDRESS_COMPANIONS } from '../addresses';
 import { EXTRA } from '../ownNames';
 import type { ReadEntry } from '../types';
 import { readAndroidRow } from './androidRows';
-import type { ContentLine } from './cardSplitter';
 import { DATE_READERS } from './dateFields';
 import {
   add,
@@ -12,24 +12,38 @@ import {
   type Draft,
   type PropertyReader,
 } from './draft';
-import { readAddressLabels, readFormattedNames } from './formattedFields';
+import { isPlainName, readFormattedFields } from './formattedFields';
+import { NO_HEAD } from './head';
 import { LIST_READERS } from './listFields';
 import { MARK_READERS } from './markFields';
-import { readPhoto } from './photoField';
-import { decodeValue, isBinary, partsOf, type Property } from './property';
-import { TEXT_READERS } from './textFields';
+import { DATA_URI, readPhoto } from './photoField';
+import { decodeValue, partsOf, type Property } from './property';
+import { readPhoneticName, TEXT_READERS } from './textFields';
 
 const readWrappedExtra: PropertyReader = (draft, property) => {
   const [name, value = ''] = partsOf(property);
   add(draft, 'extras', { name, value });
 };
 
+const readFormatted: PropertyReader = (draft, property) => {
+  draft.hasFormatted ||= !isPlainName(draft, property);
+};
+
+// Japanese phones keep the reading of the name in a SOUND.
+const readSound: PropertyReader = (draft, property) =>
+  property.head.types.some(type => /^X-IRMC-N$/i.test(type))
+    ? readPhoneticName(draft, property)
+    : readOther(draft, property);
+
 const READERS = new Map<string, PropertyReader>(
   Object.entries({
     ...TEXT_READERS,
+    SOUND: readSound,
     ...LIST_READERS,
     ...DATE_READERS,
     ...MARK_READERS,
+    FN: readFormatted,
+    LABEL: readFormatted,
     PHOTO: readPhoto,
     'X-ANDROID-CUSTOM': readAndroidRow,
     [EXTRA]: readWrappedExtra,
@@ -52,13 +66,15 @@ const BOOKKEEPING = new RegExp(
   ].join('|')})$`,
 );
 
-const UNREADABLE_LINE = 'X-UNREADABLE-LINE';
-const HAS_CONTENT = /[^\s;]/;
+const HAS_PART = /[^\s;]/;
 
-/** Whether a property of this name is read into `extras` as it stands. */
-export const isReadAsExtra = (name: string) =>
-  name !== 'FN' &&
-  name !== 'LABEL' &&
+const isEmpty = (value: string) =>
+  value === '' || (value[0] === ';' && !HAS_PART.test(value));
+
+/** Whether this property is read into `extras` as it stands. */
+export const isReadAsExtra = ({ name, value }: ExtraProperty) =>
+  !DATA_URI.test(value) &&
+  !isEmpty(value) &&
   !READERS.has(name) &&
   !COMPANIONS.has(name) &&
   !BOOKKEEPING.test(name);
@@ -67,78 +83,69 @@ export const isReadAsExtra = (name: string) =>
 const withModernEscapes = (value: string) =>
   value.replace(/\\(?![;,])/g, '\\\\');
 
-/** Decodes the lines that hold something, and sets companions aside in the draft. */
-function propertiesOf(draft: Draft, lines: ContentLine[], isUtf16: boolean) {
-  const properties: Property[] = [];
+const readOther: PropertyReader = (draft, property) => {
+  const { head } = property;
+  if (head === NO_HEAD) notify(draft, 'unreadableLine', property);
+  if (BOOKKEEPING.test(head.name) || COMPANIONS.has(head.name)) return;
+  if (head.isBinary || DATA_URI.test(property.value)) {
+    notify(draft, 'attachment', property);
+  } else {
+    keepAsExtra(draft, property);
+  }
+};
+
+/** Gives each property its value, and sets companions aside in the draft. */
+function decodeAll(draft: Draft, properties: Property[], isUtf16: boolean) {
   let isVersion2 = false;
   let previous: Property | undefined;
-  for (let i = 0; i < lines.length; i++) {
-    const { head } = lines[i];
-    let value = decodeValue(lines[i], isUtf16, draft.notices);
-    if (head?.name === 'VERSION') {
-      isVersion2 = value.includes('2.');
+  for (const property of properties) {
+    const { head } = property;
+    if (head.name === 'VERSION') {
+      isVersion2 = property.bytes.includes('2.');
       continue;
     }
-    if (!head && previous?.head.name !== 'NOTE') {
-      draft.notices.push({ kind: 'unreadableLine', property: UNREADABLE_LINE });
-      add(draft, 'extras', { name: UNREADABLE_LINE, value: value.trim() });
-      continue;
-    }
-    if (isVersion2) value = withModernEscapes(value);
-    if (!head) {
+    let value = decodeValue(property, isUtf16, draft.notices);
+    if (isVersion2 && !head.isBinary) value = withModernEscapes(value);
+    if (head === NO_HEAD && previous?.head.name === 'NOTE') {
       // Some exporters leave the line breaks of a note as they are.
-      if (previous) previous.value += `\n${value}`;
+      previous.value += previous.value ? `\n${value}` : value;
       continue;
     }
-    previous = undefined;
-    if (head.exactValue === undefined && !HAS_CONTENT.test(value)) continue;
-    previous = { head, value };
-    if (head.group && COMPANIONS.has(head.name)) {
+    property.value = value;
+    previous = property;
+    if (head.group && value && COMPANIONS.has(head.name)) {
       draft.companions ??= new Map();
-      draft.companions.set(`${head.group}.${head.name}`, previous);
-    } else {
-      properties.push(previous);
+      draft.companions.set(`${head.group}.${head.name}`, property);
     }
   }
-  return properties;
 }
 
 export function readCard(
-  lines: ContentLine[],
-  source: { position: number; hasEnd: boolean; isUtf16: boolean },
+  properties: Property[],
+  position: number,
+  isUtf16: boolean,
 ): ReadEntry {
-  const { position } = source;
+  const card = makeCard();
   const draft: Draft = {
-    card: makeCard(),
+    card,
     position,
-    notices: source.hasEnd ? [] : [{ kind: 'unfinishedCard', property: 'END' }],
+    notices: [],
     marks: undefined,
     accounts: undefined,
     companions: undefined,
+    hasFormatted: false,
   };
-  const properties = propertiesOf(draft, lines, source.isUtf16);
-  const names: Property[] = [];
-  const addressLabels: Property[] = [];
-  for (let i = 0; i < properties.length; i++) {
-    const property = properties[i];
-    const { name } = property.head;
-    const reader = READERS.get(name);
-    if (isBinary(property.head) && name !== 'PHOTO') {
-      if (!BOOKKEEPING.test(name)) notify(draft, 'attachment', property);
-    } else if (reader) reader(draft, property);
-    else if (name === 'FN') names.push(property);
-    else if (name === 'LABEL') addressLabels.push(property);
-    else if (isReadAsExtra(name)) keepAsExtra(draft, property);
+  decodeAll(draft, properties, isUtf16);
+  for (const property of properties) {
+    const { head } = property;
+    if (isEmpty(property.value) && head.exactValue === undefined) continue;
+    const isAttachment = head.isBinary && head.name !== 'PHOTO';
+    const reader = (!isAttachment && READERS.get(head.name)) || readOther;
+    reader(draft, property);
   }
-  const hasName = lines.some(line => line.head?.name === 'N');
-  readFormattedNames(draft, names, hasName);
-  if (addressLabels.length > 0) readAddressLabels(draft, addressLabels);
+  if (draft.hasFormatted) readFormattedFields(draft, properties);
 
-  const entry: ReadEntry = {
-    card: draft.card,
-    position,
-    notices: draft.notices,
-  };
+  const entry: ReadEntry = { card, position, notices: draft.notices };
   if (draft.marks) entry.marks = draft.marks;
   if (draft.accounts) entry.accounts = draft.accounts;
   return entry;

@@ -35,7 +35,7 @@ const readKind: PropertyReader = (draft, property) => {
   else if (!/^(person|individual)$/i.test(kind)) keepAsExtra(draft, property);
 };
 
-const readPhoneticName = structured(
+export const readPhoneticName = structured(
   'phoneticFamilyName',
   'phoneticGivenName',
   'phoneticMiddleName',
@@ -55,11 +55,6 @@ export const TEXT_READERS: PropertyReaders = {
     appendText(draft, 'nickname', textOf(property)),
   NOTE: (draft, property) => appendText(draft, 'note', textOf(property)),
   KIND: readKind,
-  // Japanese phones keep the reading of the name here.
-  SOUND: (draft, property) =>
-    property.head.types.some(type => /^X-IRMC-N$/i.test(type))
-      ? readPhoneticName(draft, property)
-      : keepAsExtra(draft, property),
   'X-ABSHOWAS': readKind,
   'X-ADDRESSBOOKSERVER-KIND': readKind,
   'X-DEPARTMENT': single('department'),

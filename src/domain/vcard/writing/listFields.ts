@@ -100,7 +100,7 @@ function writeExtra(lines: CardLines, { name, value }: ExtraProperty) {
     // Importers parse an AGENT's text as another card.
     name !== 'AGENT' &&
     !name.startsWith(OWN_PREFIX) &&
-    isReadAsExtra(name);
+    isReadAsExtra({ name, value });
   if (!keepsName) lines.addParts(EXTRA, [name, value]);
   else if (name === 'GEO' || name === 'GENDER')
     lines.addParts(name, value.split(';'));
