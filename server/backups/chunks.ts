@@ -1,6 +1,6 @@
+import { createHash } from 'node:crypto';
 import type { Pool, PoolClient } from 'pg';
 import { Refusal } from '../refusal';
-import { sha256 } from '../secrets';
 import type { Upload } from './BackupStore';
 
 /** The most that one query carries, and so the most that one chunk holds. */
@@ -44,13 +44,12 @@ function toRuns(numbers: number[]): string[] {
   return runs.map(([first, last]) => `[${first},${last}]`);
 }
 
-async function findNumbers(client: PoolClient, uid: string, hashes: string[]) {
+async function findNumbers(client: PoolClient, hashes: string[]) {
   const { rows } = await client.query<{ hash: string; number: number | null }>(
     `SELECT hash, (
-       SELECT number::float8 FROM chunks
-       WHERE sha256 = decode(hash, 'hex') AND uid = $1
-     ) FROM unnest($2::text[]) AS hash`,
-    [uid, hashes],
+       SELECT number::float8 FROM chunks WHERE sha256 = decode(hash, 'hex')
+     ) FROM unnest($1::text[]) AS hash`,
+    [hashes],
   );
   return new Map(rows.map(row => [row.hash, row.number ?? undefined]));
 }
@@ -90,14 +89,12 @@ export async function writeChunks(
     const bytes = await upload.read(batch[0].start, batchSize);
     const chunks = batch.map(({ start, size }) => {
       const offset = start - batch[0].start;
-      const hash = sha256(bytes.subarray(offset, offset + size)).toString(
-        'hex',
-      );
+      const body = bytes.subarray(offset, offset + size);
+      const hash = createHash('sha256').update(uid).update(body).digest('hex');
       return { offset, size, hash };
     });
     const known = await findNumbers(
       client,
-      uid,
       chunks.map(chunk => chunk.hash),
     );
     const fresh = [];

@@ -55,11 +55,15 @@ CREATE INDEX ON purchases (replaces) WHERE replaces IS NOT NULL;
 CREATE TABLE chunks (
   uid uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   number bigint NOT NULL,
-  sha256 bytea NOT NULL,
+  -- Of the uid and then the body, so that a look-up need not name the uid. For
+  -- an account that its statistics lack, the planner would otherwise walk all
+  -- of the account's chunks for each card.
+  sha256 bytea NOT NULL UNIQUE,
   body bytea NOT NULL,
-  PRIMARY KEY (uid, number),
-  UNIQUE (sha256, uid)
+  PRIMARY KEY (uid, number)
 );
+-- A long card is mostly photo, which does not compress.
+ALTER TABLE chunks ALTER body SET STORAGE EXTERNAL;
 
 CREATE TABLE backups (
   uid uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
