@@ -7,7 +7,7 @@ import type {
   StoreName,
   Subscription,
 } from '../../server/purchases/StoreClient';
-import { PRODUCT_ID } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import type { StoreEntitlement } from '../../src/services/Billing';
 
 // Kept in the database, so that a subscription outlives `npm run dev`.
@@ -65,7 +65,7 @@ export async function createAppStores(pool: Pool) {
     ]);
     const found = rows.at(0);
     return {
-      productId: PRODUCT_ID,
+      productId: YEARLY_PRODUCT_ID,
       active: found?.active ?? false,
       expiresAt: found?.expiresAt?.toISOString(),
       proof: found && { store, token: found.id },

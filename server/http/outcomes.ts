@@ -74,7 +74,7 @@ export const answerFailures =
   (log: Logger): ErrorRequestHandler =>
   (error, request, response, _next) => {
     const clientLeft =
-      request.readableAborted || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      error === request.errored || error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     const refusal = toRefusal(error);
     if (refusal.cause && !clientLeft) {
       const level = ERROR_STATUS[refusal.code] >= 500 ? 'error' : 'info';

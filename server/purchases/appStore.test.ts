@@ -4,7 +4,7 @@ import {
   VerificationException,
 } from '@apple/app-store-server-library';
 import { exportPKCS8, generateKeyPair, jwtVerify } from 'jose';
-import { PRODUCT_ID } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import { createAppleSigner } from '../test/appleSigner';
 import { useMockApi } from '../test/mockApi';
 import { createAppStore } from './appStore';
@@ -50,7 +50,7 @@ async function statuses(status, changes = {}, signer = apple) {
     signedTransactionInfo: await signer.sign({
       environment,
       bundleId: BUNDLE_ID,
-      productId: PRODUCT_ID,
+      productId: YEARLY_PRODUCT_ID,
       originalTransactionId: '100',
       expiresDate: EXPIRY,
       appAccountToken: 'buyer',

@@ -6,7 +6,7 @@ import {
   type AppStoreServerAPIClient,
   type SignedDataVerifier,
 } from '@apple/app-store-server-library';
-import { PRODUCT_ID } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import {
   STORE_TIMEOUT_MS,
   type StoreClient,
@@ -55,7 +55,7 @@ async function lookUpIn(
       productId,
       revocationDate,
     } = transaction;
-    if (!id || productId !== PRODUCT_ID) continue;
+    if (!id || productId !== YEARLY_PRODUCT_ID) continue;
 
     const inGrace = item.status === Status.BILLING_GRACE_PERIOD;
     const renewal = inGrace

@@ -131,6 +131,12 @@ describe('with a store that is asked once a minute', () => {
     });
   });
 
+  it('drops a subscription when the store answers with another in its place', async () => {
+    lookUp.mockResolvedValue({ ...paid(randomUUID()), active: false });
+    await minutePasses();
+    expect(await isActive(user)).toBe(false);
+  });
+
   it('counts a replaced purchase token no longer', async () => {
     const other = await signIn(backend.url);
     lookUp.mockResolvedValueOnce({ ...paid('newer'), replaces: token });

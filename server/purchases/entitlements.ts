@@ -1,7 +1,8 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { PRODUCT_ID, type Me } from '../../src/api/schemas';
+import type { Me } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import { Refusal } from '../refusal';
 import type { StoreClients, StoreName, Subscription } from './StoreClient';
 
@@ -69,7 +70,9 @@ export function createEntitlements(
 
   async function recheck(uid: string, { store, id }: Purchase) {
     const found = await ask(store, id);
-    await record(store, found ?? { id, active: false }, uid);
+    if (found) await record(store, found, uid);
+    // Apple may answer with another of the same customer's subscriptions.
+    if (found?.id !== id) await record(store, { id, active: false }, uid);
   }
 
   /** Best first. */
@@ -107,7 +110,7 @@ export function createEntitlements(
       return {
         active: best?.valid ?? false,
         expiresAt: best?.expiresAt?.toISOString(),
-        productId: PRODUCT_ID,
+        productId: YEARLY_PRODUCT_ID,
       };
     },
 

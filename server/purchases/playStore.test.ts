@@ -1,5 +1,5 @@
 import { OAuth2Client } from 'google-auth-library';
-import { PRODUCT_ID } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import { useMockApi } from '../test/mockApi';
 import { createPlayStore } from './playStore';
 
@@ -13,7 +13,7 @@ function lookUp(token) {
   return createPlayStore(auth, play.url, 'com.tidykin').lookUp(token);
 }
 
-const purchase = (state, productId = PRODUCT_ID) => ({
+const purchase = (state, productId = YEARLY_PRODUCT_ID) => ({
   subscriptionState: `SUBSCRIPTION_STATE_${state}`,
   linkedPurchaseToken: 'older',
   externalAccountIdentifiers: { obfuscatedExternalAccountId: 'buyer' },

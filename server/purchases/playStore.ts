@@ -1,6 +1,6 @@
 import type { AuthClient } from 'google-auth-library';
 import { z } from 'zod';
-import { PRODUCT_ID } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import { STORE_TIMEOUT_MS, type StoreClient } from './StoreClient';
 
 export const PLAY_API_URL = 'https://androidpublisher.googleapis.com';
@@ -44,7 +44,7 @@ export function createPlayStore(
 
       const purchase = purchaseSchema.parse(data);
       const item = purchase.lineItems.find(
-        ({ productId }) => productId === PRODUCT_ID,
+        ({ productId }) => productId === YEARLY_PRODUCT_ID,
       );
       return (
         item && {

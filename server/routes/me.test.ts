@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { meSchema, PRODUCT_ID } from '../../src/api/schemas';
+import { meSchema } from '../../src/api/schemas';
+import { YEARLY_PRODUCT_ID } from '../../src/config/release';
 import { expectDownload, expectRefusal, useBackend } from '../test/backend';
 import { makeCards } from '../test/cards';
 import { createClient, signIn, subscribe } from '../test/client';
@@ -31,7 +32,7 @@ it("opens an iPhone's backups and subscription anywhere through an added address
     uid: iPhone.uid,
     providers: ['apple', 'email'],
     emails: [email],
-    entitlement: { active: true, productId: PRODUCT_ID },
+    entitlement: { active: true, productId: YEARLY_PRODUCT_ID },
   });
   await expectDownload(await signInByEmail(), id, cards);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { runSql } from '../../dev/backend/database';
 import { makeCard, makeCards } from './cards';
-import type { createClient } from './client';
+import type { Client } from './client';
 
 /** At this size, 2,000 cards make a 5 MB file. */
 export const PHOTO_BYTES = 1750;
@@ -9,7 +9,7 @@ export const PHOTO_BYTES = 1750;
 /** The bytes that tables and indexes grow by, for one backup and for 100 a contact apart. */
 export async function measureAlikeBackups(
   databaseUrl: string,
-  user: ReturnType<typeof createClient>,
+  user: Client,
   contacts: number,
 ) {
   async function room(): Promise<number> {

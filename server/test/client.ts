@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
+import { stringify } from 'node:querystring';
 import { json } from 'node:stream/consumers';
 import { createDevControls } from '../../dev/backend/controls';
 import { sessionSchema } from '../../src/api/schemas';
@@ -8,7 +9,7 @@ type Query = Record<string, string | number | boolean>;
 
 function uploadPath(id: string, query: Query) {
   const fields = { createdAt: new Date().toISOString(), ...query };
-  return `/backups/${id}?${new URLSearchParams(fields)}`;
+  return `/backups/${id}?${stringify(fields)}`;
 }
 
 /** Calls the API as one phone would, and gives each answer's status and body. */
@@ -88,6 +89,8 @@ export function createClient(url: string, token?: string) {
     },
   };
 }
+
+export type Client = ReturnType<typeof createClient>;
 
 /** A phone signed in to a development backend; to a new account by default. */
 export async function signIn(url: string, login: string = randomUUID()) {

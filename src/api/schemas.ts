@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 // What the app and the server say to each other. docs/api.md lists the routes.
 
-export const PRODUCT_ID = 'com.tidykin.cloud.yearly';
 export const CODE_LENGTH = 6;
 export const MAX_UPLOAD_BYTES = 500 * 1024 * 1024;
 export const MAX_UPLOAD_CARDS = 100_000;
