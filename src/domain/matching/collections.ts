@@ -20,8 +20,13 @@ export function indexBy<Key, Item>(
   return index;
 }
 
-export const pairsOf = <Item>(items: readonly Item[]) =>
-  items.flatMap((a, i) => items.slice(i + 1).map((b): [Item, Item] => [a, b]));
+export function pairsOf<Item>(items: readonly Item[]) {
+  const pairs: [Item, Item][] = [];
+  for (let i = 0; i < items.length; i++) {
+    for (let j = i + 1; j < items.length; j++) pairs.push([items[i], items[j]]);
+  }
+  return pairs;
+}
 
 export function some<Item>(
   items: Iterable<Item>,

@@ -12,12 +12,6 @@ const ANY_LETTER = '\n';
 /** A long name has hundreds of patterns. */
 const NAMES_PER_STEP = 16;
 
-const blank = (text: string, at: number) =>
-  text.slice(0, at) + ANY_LETTER + text.slice(at + 1);
-
-const drop = (text: string, at: number) =>
-  text.slice(0, at) + text.slice(at + 1);
-
 /**
  * Finds the similar names among `crowded` without comparing any two: every 김 with
  * a two-syllable given name is similar to every other, so the pairs are quadratic.
@@ -55,17 +49,21 @@ export function matchCrowdedNames(
     const hasOneShorter = lengths.has(length - 1);
     const hasTwoShorter = lengths.has(length - 2);
     addTo(forLonger, name, at);
+    // Each pattern is a head that ends in the first edit, and a tail after it.
     for (let i = 0; i < length; i++) {
-      const blanked = blank(name, i);
-      const dropped = drop(name, i);
-      addTo(forLonger, blanked, at);
-      meetSameLength(dropped, at);
-      for (let j = 0; j < i; j++) {
-        meetSameLength(blank(blanked, j), at);
-        if (hasTwoShorter) meetShorter(drop(dropped, j), at);
-      }
-      for (let j = 0; hasOneShorter && j < dropped.length; j++) {
-        meetShorter(blank(dropped, j), at);
+      const dropped = name.slice(0, i);
+      const blanked = dropped + ANY_LETTER;
+      const tail = name.slice(i + 1);
+      addTo(forLonger, blanked + tail, at);
+      meetSameLength(dropped + tail, at);
+      for (let j = 0; j < tail.length; j++) {
+        const between = tail.slice(0, j);
+        const rest = tail.slice(j + 1);
+        meetSameLength(`${blanked}${between}${ANY_LETTER}${rest}`, at);
+        if (hasTwoShorter) meetShorter(`${dropped}${between}${rest}`, at);
+        if (!hasOneShorter) continue;
+        meetShorter(`${dropped}${between}${ANY_LETTER}${rest}`, at);
+        meetShorter(`${blanked}${between}${rest}`, at);
       }
     }
   }

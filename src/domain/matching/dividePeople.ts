@@ -95,9 +95,13 @@ export function* dividePeople<C extends Card>(
   yield* stretch(0, 50, visit(contacts, read));
 
   const shared = new Set<string>();
-  holders.forEach((all, line) => isPersonal(all) || shared.add(line));
-  const personalLines: KeysOf = ({ lines }) =>
-    [...lines].filter(line => !shared.has(line));
+  const personal = new Map<Person, string[]>();
+  holders.forEach((all, line) => {
+    if (all.length === 1) return;
+    if (isPersonal(all)) all.forEach(holder => addTo(personal, holder, line));
+    else shared.add(line);
+  });
+  const personalLines: KeysOf = card => personal.get(card) ?? [];
   const fits: Fits<C> = (a, b) =>
     differences(a, b, shared).length === 0 && !keptApart(a.cards, b.cards);
 

@@ -1,4 +1,3 @@
-import { nameKey } from '../contact/normalize';
 import type { PartialDate } from '../contact/types';
 import { inBoth, some } from './collections';
 import { compareNames } from './nameAgreement';
@@ -41,7 +40,7 @@ const mobilesDiffer = (a: Person, b: Person) =>
 const isMobileOf = (a: Person, b: Person, line: string) =>
   mobilesOf(a).has(line) || mobilesOf(b).has(line);
 
-export function namesAgree(a: Person, b: Person) {
+function namesAgree(a: Person, b: Person) {
   const mobilesVouch = () =>
     inBoth(a.lines, b.lines).some(line => isMobileOf(a, b, line)) &&
     !mobilesDiffer(a, b);
@@ -66,8 +65,7 @@ function detailsDiffer(a: Person, b: Person, shared: SharedLines) {
   });
 }
 
-/** All that tells two people apart. */
-export function differences(a: Person, b: Person, shared: SharedLines) {
+function differencesBesideName(a: Person, b: Person, shared: SharedLines) {
   const common = inBoth(a.lines, b.lines);
   // A father and his son can share a name and a landline, but hardly these.
   const sharePrivateLine = common.some(
@@ -77,7 +75,6 @@ export function differences(a: Person, b: Person, shared: SharedLines) {
     a.names.some(namesGeneration) !== b.names.some(namesGeneration);
 
   const found: Doubt[] = [];
-  if (!namesAgree(a, b)) found.push('differentNames');
   if (
     anyPair(a.names, b.names, suffixesDiffer) ||
     (onlyOneIsJunior && !sharePrivateLine)
@@ -94,25 +91,36 @@ export function differences(a: Person, b: Person, shared: SharedLines) {
   return found;
 }
 
+/** All that tells two people apart. */
+export function differences(
+  a: Person,
+  b: Person,
+  shared: SharedLines,
+): Doubt[] {
+  const others = differencesBesideName(a, b, shared);
+  return namesAgree(a, b) ? others : ['differentNames', ...others];
+}
+
 /** Why two people whom a rule joins are not clearly one. Never empty. */
 export function doubtsAbout(
   a: Person,
   b: Person,
   shared: SharedLines,
 ): Doubt[] {
-  const found = differences(a, b, shared);
   const common = inBoth(a.lines, b.lines);
-  const haveInCommon = (keysOf: (person: Person) => string[]) =>
-    inBoth(new Set(keysOf(a)), new Set(keysOf(b))).some(Boolean);
+  const haveSame = (form: 'matched' | 'full') =>
+    anyPair(
+      a.names,
+      b.names,
+      (ours, theirs) => !!ours[form] && ours[form] === theirs[form],
+    );
 
-  if (common.length === 0 && !haveInCommon(({ cards }) => cards.map(nameKey))) {
-    return [
-      'similarNameOnly',
-      ...found.filter(doubt => doubt !== 'differentNames'),
-    ];
+  if (common.length === 0 && !haveSame('matched')) {
+    return ['similarNameOnly', ...differencesBesideName(a, b, shared)];
   }
+  const found = differences(a, b, shared);
   if (found.length > 0) return found;
-  if (common.some(line => !shared.has(line)) || haveInCommon(fullNamesOf)) {
+  if (common.some(line => !shared.has(line)) || haveSame('full')) {
     return ['fitsSeveralPeople'];
   }
   return [common.length > 0 ? 'sharedLine' : 'partialNameOnly'];
@@ -120,7 +128,6 @@ export function doubtsAbout(
 
 /** A line is personal when all who hold it have agreeing names. */
 export function isPersonal(holders: readonly Person[]) {
-  if (holders.length < 2) return true;
   const spellings = new Map<string, Person>();
   return holders.every(holder => {
     const spelling = holder.names.map(name => name.key).join();

@@ -9,7 +9,7 @@ import type { Contact } from '../contact/types';
 import type { Range } from '../search/ranges';
 import { pairsOf } from './collections';
 import { areSimilar } from './similarNames';
-import type { Evidence } from './types';
+import type { Evidence, MarkedName } from './types';
 
 const LETTER_WITH_MARKS = /\P{M}\p{M}*/gu;
 /** How many letters an edit takes from each name: changed, removed or added. */
@@ -45,7 +45,7 @@ function differingLetters(a: string[], b: string[]): [Range[], Range[]] {
   return [[{ start, end: endA }], [{ start, end: endB }]];
 }
 
-function markNames(...contacts: [Contact, Contact]): Evidence {
+function markNames(contacts: [Contact, Contact]): [MarkedName, MarkedName] {
   const shown = contacts.map(
     (contact): string[] => personName(contact).match(LETTER_WITH_MARKS) ?? [],
   );
@@ -63,7 +63,18 @@ function markNames(...contacts: [Contact, Contact]): Evidence {
         .map(({ start, end }) => ({ start: offset(start), end: offset(end) })),
     };
   });
-  return { rule: 'similarName', names: [first, second] };
+  return [first, second];
+}
+
+/** The letters are marked on first use: of thousands of pairs, a screen shows a few. */
+function similarNames(...contacts: [Contact, Contact]): Evidence {
+  let names: [MarkedName, MarkedName] | undefined;
+  return {
+    rule: 'similarName',
+    get names() {
+      return (names ??= markNames(contacts));
+    },
+  };
 }
 
 interface HeldValue {
@@ -120,6 +131,8 @@ export function evidenceBetween(
     }));
   const similar = pairsOf(all.filter(held => held.rule === 'name'))
     .filter(([a, b]) => a.firstSide !== b.lastSide && areSimilar(a.key, b.key))
-    .map(([a, b]) => markNames(a.holders[0], b.holders[b.holders.length - 1]));
+    .map(([a, b]) =>
+      similarNames(a.holders[0], b.holders[b.holders.length - 1]),
+    );
   return [...equal, ...similar];
 }

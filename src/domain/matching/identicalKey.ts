@@ -1,7 +1,8 @@
 import { LIST_FIELDS, TEXT_FIELDS } from '../contact/card';
 import { valueKey } from '../contact/fingerprint';
+import { collapseSpaces } from '../contact/normalize';
 import type { Card } from '../contact/types';
-import { plainText, type ListValue } from '../merging/values';
+import type { ListValue } from '../merging/values';
 
 function entryKey(value: ListValue) {
   if ('address' in value) return `${value.label}:${value.address}`;
@@ -17,7 +18,7 @@ function entryKey(value: ListValue) {
 export function identicalKey(card: Card) {
   let key = `${Boolean(card.photo)}\0${card.isCompany}`;
   for (const field of TEXT_FIELDS) {
-    if (card[field]) key += `\0${field}:${plainText(card[field])}`;
+    if (card[field]) key += `\0${field}:${collapseSpaces(card[field])}`;
   }
   for (const field of ['birthday', 'calendarBirthday'] as const) {
     if (card[field]) key += `\0${field}:${valueKey(card[field])}`;

@@ -1,11 +1,13 @@
 import { isFamilyNameFirst } from '../contact/names';
-import { normalizeName } from '../contact/normalize';
+import { nameKey, normalizeName } from '../contact/normalize';
 import type { Card } from '../contact/types';
 
 /** A name in normalized words, without punctuation. */
 export interface Name {
   /** Equal for names that compare alike. */
   key: string;
+  /** What the duplicate rules compare. */
+  matched: string;
   title: string;
   /** The given name, then the middle names. */
   given: string[];
@@ -54,6 +56,17 @@ export function readName(card: Card): Name | undefined {
 
   const title = wordsOf(card.namePrefix).join('');
   const suffix = suffixes.map(shortSuffix).join('');
-  const key = [title, given, family, suffix, isCompany].join('\n');
-  return { key, title, given, family, suffix, full, isCompany, isSyllabic };
+  const matched = nameKey(card);
+  const key = [matched, title, given, family, suffix, isCompany].join('\n');
+  return {
+    key,
+    matched,
+    title,
+    given,
+    family,
+    suffix,
+    full,
+    isCompany,
+    isSyllabic,
+  };
 }

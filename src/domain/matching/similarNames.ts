@@ -36,7 +36,7 @@ const segmentStart = (length: number, segment: number) =>
   ((length * segment) / SEGMENTS) | 0;
 
 /** With this many names on one segment, comparing them costs more than their patterns do. */
-const crowdSize = (length: number) => (length * length * length) / 2;
+const crowdSize = (length: number) => (length * length * length) / 8;
 
 function letterBits(name: string) {
   let bits = 0;

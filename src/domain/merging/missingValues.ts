@@ -1,6 +1,7 @@
 import { LIST_FIELDS, TEXT_FIELDS, type CardField } from '../contact/card';
+import { collapseSpaces } from '../contact/normalize';
 import type { Card } from '../contact/types';
-import { holds, isSameText, plainText, type ListValue } from './values';
+import { holds, isSameText, type ListValue } from './values';
 
 function lacksText(
   field: (typeof TEXT_FIELDS)[number],
@@ -9,8 +10,10 @@ function lacksText(
 ) {
   if (wanted.trim() === '' || isSameText(wanted, actual)) return false;
   if (field !== 'note') return true;
-  const kept = plainText(actual);
-  return wanted.split(/[\r\n]/).some(line => !kept.includes(plainText(line)));
+  const kept = collapseSpaces(actual);
+  return wanted
+    .split(/[\r\n]/)
+    .some(line => !kept.includes(collapseSpaces(line)));
 }
 
 const lacksEntry = (

@@ -1,4 +1,5 @@
 import type { ListField } from '../contact/card';
+import { collapseSpaces } from '../contact/normalize';
 import type { Card, PartialDate } from '../contact/types';
 import { holdsNumber, numberFullness } from './numbers';
 
@@ -6,10 +7,8 @@ export type ListValue = Card[ListField][number];
 
 const CASE_MATTERS = new Set(['url', 'userId', 'value']);
 
-/** The text without what accounts change by themselves: line ends and spaces. */
-export const plainText = (text: string) => text.replace(/\s+/g, ' ').trim();
-
-const foldedText = (text: string) => plainText(text).normalize().toLowerCase();
+const foldedText = (text: string) =>
+  collapseSpaces(text).normalize().toLowerCase();
 
 export const isSameText = (a: string, b: string) =>
   a === b || foldedText(a) === foldedText(b);
@@ -19,7 +18,7 @@ function partsOf(value: ListValue | PartialDate): string[] {
   return Object.entries('date' in value ? value.date : value)
     .filter(([name, part]) => name !== 'label' && (part || part === 0))
     .map(([name, part]) => {
-      const tidy = CASE_MATTERS.has(name) ? plainText : foldedText;
+      const tidy = CASE_MATTERS.has(name) ? collapseSpaces : foldedText;
       return `${name}:${tidy(String(part))}`;
     });
 }
