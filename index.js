@@ -1,6 +1,5 @@
-// Hermes has neither Intl.PluralRules nor crypto.getRandomValues.
-import 'intl-pluralrules';
 import 'react-native-get-random-values';
+import './src/native/pluralRules';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';

@@ -1,7 +1,7 @@
 import { buildSync } from 'esbuild';
 import { createContext, runInContext } from 'node:vm';
 
-// The polyfill that index.js loads, in an engine with only Hermes's parts of Intl.
+// An engine of its own, left with only those parts of Intl that Hermes has.
 const hermes = createContext();
 runInContext(
   `for (const name of Object.getOwnPropertyNames(Intl))
@@ -10,15 +10,14 @@ runInContext(
   hermes,
 );
 const { outputFiles } = buildSync({
-  entryPoints: ['intl-pluralrules'],
+  entryPoints: [`${__dirname}/pluralRules.ts`],
   bundle: true,
   write: false,
 });
 runInContext(outputFiles[0].text, hermes);
 const Polyfilled = runInContext('Intl.PluralRules', hermes);
 
-// It misses the Romance languages' form for whole millions, which no count here reaches.
-const COUNTS = [0, 1, 2, 3, 5, 11, 20, 21, 100, 102, 1000, 1001, 2023, 100_000];
+const COUNTS = [0, 1, 2, 3, 5, 11, 20, 21, 100, 102, 1001, 2023, 1_000_000];
 const forms = rules => COUNTS.map(count => rules.select(count));
 
 test.each(
