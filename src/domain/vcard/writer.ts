@@ -5,7 +5,7 @@ import { isUserGroup } from './categories';
 import { formatDate } from './dates';
 import { ACCOUNT, CALENDAR_BIRTHDAY, STAR } from './ownNames';
 import type { CardEntry } from './types';
-import { CardLines } from './writing/CardLines';
+import { CardLines, parameter } from './writing/CardLines';
 import { writeDate, writeLists } from './writing/listFields';
 
 /** How each format's first bytes look in base64. Phones mostly hold JPEG. */
@@ -95,7 +95,9 @@ function write(lines: CardLines, { card, marks, accounts = [] }: CardEntry) {
   writeBirthdays(lines, card);
   if (card.note) lines.add('NOTE', card.note);
   if (marks) writeMarks(lines, marks);
-  for (const { type, name } of accounts) lines.addParts(ACCOUNT, [type, name]);
+  for (const { type, name } of accounts) {
+    lines.addEscaped(ACCOUNT + parameter('X-NAME', name), type);
+  }
   if (card.photo) writePhoto(lines, card.photo);
   return lines.finish();
 }

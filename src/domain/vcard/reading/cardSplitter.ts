@@ -92,6 +92,8 @@ export function createCardSplitter(
   function startProperty(lines: Property[], line: string) {
     if (open?.head === NO_HEAD) open.head = headOf(open.bytes);
     if (line === 'END:VCARD' && depth === 0) return finish(lines, true);
+    // Only version 2.1 changes how a card is read.
+    if (!open && line === 'VERSION:3.0') return;
     const head = headOf(line);
     if ((head.mayBeStructure || depth > 0) && takeStructure(lines, head, line))
       return;
@@ -110,8 +112,8 @@ export function createCardSplitter(
     if (open && afterSoftBreak) {
       return append(open, line.replace(FOLDED_ESCAPE, ''));
     }
-    if (line === '') return;
     const first = line[0];
+    if (first === undefined) return;
     if (first !== ' ' && first !== '\t') startProperty(card, line);
     else if (open) append(open, line.slice(1));
     else if (line.trim() !== '') startProperty(card, line.trimStart());

@@ -4,7 +4,6 @@ import {
   isomorphicEncode,
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
-import { utf8toString } from '@exodus/bytes/utf8.js';
 import { Problem } from '../../problem';
 
 // V8 keeps a slice of this length or more as a view into the string it came from.

@@ -70,8 +70,9 @@ export function fill(
   parts: string[],
 ) {
   const { card } = draft;
-  const count = fields.length;
-  if (parts.length > count) parts.push(joined(parts.splice(count - 1)));
+  if (parts.length > fields.length)
+    parts.push(joined(parts.splice(fields.length - 1)));
+  const count = parts.length;
   for (let i = 0; i < count; i++) {
     const part = parts[i];
     if (part && (card[fields[i]] ?? part) !== part) {

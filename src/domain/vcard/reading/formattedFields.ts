@@ -95,10 +95,15 @@ function readAddressLabels(draft: Draft, properties: Property[]) {
 }
 
 /** The usual FN, which needs no second look. */
-export const isPlainName = ({ card }: Draft, { value }: Property) =>
-  card.givenName !== undefined &&
-  (value === card.givenName + ' ' + (card.familyName ?? '') ||
-    value === personName(card));
+export function isPlainName({ card }: Draft, { value }: Property) {
+  const { givenName = '', familyName = '' } = card;
+  return (
+    value === givenName + ' ' + familyName ||
+    value === familyName + givenName ||
+    value === personName(card) ||
+    value === card.phones[0]?.number
+  );
+}
 
 /** Runs after all other properties are read. */
 export function readFormattedFields(draft: Draft, all: Property[]) {

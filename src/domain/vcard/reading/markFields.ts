@@ -37,10 +37,10 @@ const readStar: PropertyReader = (draft, property) => {
 };
 
 const readAccount: PropertyReader = (draft, property) => {
-  const parts = partsOf(property);
-  const type = parts[0];
+  const type = property.value;
+  const name = property.head.parameters.get('X-NAME') ?? '';
   if (type === 'local' || type === 'cloud' || type === 'exchange') {
-    (draft.accounts ??= []).push({ name: parts[1] ?? '', type });
+    (draft.accounts ??= []).push({ name, type });
   } else {
     keepAsExtra(draft, property);
   }

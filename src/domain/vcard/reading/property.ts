@@ -29,9 +29,8 @@ export function textOf(property: Property): string {
 
 export function partsOf(property: Property, separator: ';' | ',' = ';') {
   const parts = splitText(property.value, separator);
-  if (isExact(property)) return parts;
-  for (let i = parts.length - 1; i >= 0; i--) parts[i] &&= parts[i].trim();
-  return parts;
+  const mayHaveEdges = !isExact(property) && property.value.includes(' ');
+  return mayHaveEdges ? parts.map(part => part.trim()) : parts;
 }
 
 /**
@@ -60,5 +59,7 @@ export function decodeValue(
     notices.push({ kind: 'damagedText', property: head.name });
     text = decodeLeniently(bytes, charset);
   }
+  // Fixed-width exports pad their values with NUL.
+  if (text[text.length - 1] === '\0') text = text.replaceAll('\0', '');
   return (encoding ? text.replace(/\r\n?/g, '\n') : text).trim();
 }

@@ -13,10 +13,13 @@ const structured =
   (draft, property) =>
     fill(draft, property, fields, partsOf(property));
 
-function single(field: TextField): PropertyReader {
-  const fields = [field];
-  return (draft, property) => fill(draft, property, fields, [textOf(property)]);
-}
+const single =
+  (field: TextField): PropertyReader =>
+  (draft, property) => {
+    const text = textOf(property);
+    if (text && (draft.card[field] ??= text) !== text)
+      keepAsExtra(draft, property);
+  };
 
 export function appendText(
   { card }: Draft,
