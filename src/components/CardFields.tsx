@@ -76,6 +76,7 @@ export function CardFields({ card, linked = [], actionsOf }: CardFieldsProps) {
           }
           subtitle={value.label || t(`fields.${field}`)}
           trailing={null}
+          style={field === 'note' && { alignItems: 'flex-start' }}
           {...actions}
         />
       );

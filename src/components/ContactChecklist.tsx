@@ -38,7 +38,7 @@ export function ContactChecklist<Item extends Card & { id: string }>({
 }: ContactChecklistProps<Item>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { results, matchOf } = useContactSearch(cards, query);
+  const { results, matchOf, status } = useContactSearch(cards, query);
   const allTicked =
     results.length > 0 && results.every(card => selection.keys.has(card.id));
   return (
@@ -68,7 +68,7 @@ export function ContactChecklist<Item extends Card & { id: string }>({
         extraData={selection.keys}
         keyExtractor={card => card.id}
         ListHeaderComponent={header}
-        ListEmptyComponent={query === '' ? null : <NoResults />}
+        ListEmptyComponent={status === 'done' ? <NoResults /> : null}
         renderItem={({ item }) => (
           <ContactRow
             card={item}

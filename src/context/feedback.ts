@@ -21,7 +21,8 @@ export interface Question {
   decline?: string;
 }
 
-export const ToastContext = createContext<(toast: Toast) => void>(() => {});
+/** Shows a toast in place of the last one. With none, it only hides that. */
+export const ToastContext = createContext<(toast?: Toast) => void>(() => {});
 
 /** A screen tells how much of its bottom a toast must stay clear of. */
 export const ToastClearanceContext = createContext<(points: number) => void>(

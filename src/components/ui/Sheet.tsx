@@ -21,6 +21,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToast } from '../../hooks/useFeedback';
 import { GUTTER, makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
 import { Stack } from './Stack';
@@ -69,6 +70,7 @@ export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
+  const hideToast = useToast();
   const isUp = useRef(false);
   const close = useEffectEvent(onClose);
 
@@ -80,6 +82,7 @@ export function Sheet(props: SheetProps) {
     if (!visible) return undefined;
     const sheet = modal.current;
     Keyboard.dismiss();
+    hideToast();
     isUp.current = true;
     sheet?.present();
     const back =
@@ -95,7 +98,7 @@ export function Sheet(props: SheetProps) {
       isUp.current = false;
       sheet?.dismiss();
     };
-  }, [visible]);
+  }, [hideToast, visible]);
 
   return (
     <BottomSheetModal

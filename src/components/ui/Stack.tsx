@@ -25,7 +25,7 @@ export function Stack({
         row && styles.row,
         wrap && styles.wrap,
         fill && styles.fill,
-        { gap },
+        { rowGap: gap, columnGap: gap },
         style,
       ]}
     />

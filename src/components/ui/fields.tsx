@@ -37,7 +37,12 @@ function Input({
   const [focused, setFocused] = useState(false);
   return (
     <View
-      style={[styles.box, focused && styles.focused, invalid && styles.invalid]}
+      style={[
+        styles.box,
+        !icon && styles.outlined,
+        focused && styles.focused,
+        invalid && styles.invalid,
+      ]}
     >
       {icon && <Icon name={icon} color="muted" />}
       <TextInput
@@ -132,6 +137,10 @@ const useStyles = makeStyles(({ colors, rtl }) => ({
     paddingStart: GUTTER,
     borderRadius: radius.lg,
     backgroundColor: colors.inset,
+  },
+  outlined: {
+    backgroundColor: colors.background,
+    boxShadow: `inset 0 0 0 1px ${colors.outline}`,
   },
   focused: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   invalid: { boxShadow: `inset 0 0 0 2px ${colors.danger}` },

@@ -11,9 +11,9 @@ export interface PersonRef {
   keys: string[];
 }
 
-const refName = (card: Card) => normalizeName(displayName(card));
+export const refName = (card: Card) => normalizeName(displayName(card));
 
-const refKeys = (card: Card) =>
+export const refKeys = (card: Card) =>
   [
     ...card.phones.map(({ number }) => phoneKey(number) ?? phoneDigits(number)),
     ...card.emails.map(({ address }) => emailKey(address)),

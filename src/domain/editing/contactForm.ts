@@ -120,5 +120,6 @@ export const contactFormSchema = (initial: ContactForm, today: Date) =>
     const isTyped =
       JSON.stringify(date) !== JSON.stringify(birthdayOf(initial.birthday));
     const part = date && isTyped && birthdayFault(date, today);
-    if (part) fault(part, 'birthday', part);
+    // The month is not typed, so its error brings the day's field into view.
+    if (part) fault(part, 'birthday', part === 'year' ? 'year' : 'day');
   });

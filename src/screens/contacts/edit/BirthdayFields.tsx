@@ -19,6 +19,11 @@ export function BirthdayFields() {
   return (
     <Section title={t('fields.birthday')}>
       <Panel>
+        {error && (
+          <Text role="alert" preset="detail" color="danger">
+            {error}
+          </Text>
+        )}
         <Stack row wrap style={styles.parts}>
           <Stack style={styles.day}>
             <FormField
@@ -46,11 +51,6 @@ export function BirthdayFields() {
             />
           </Stack>
         </Stack>
-        {error && (
-          <Text role="alert" preset="detail" color="danger">
-            {error}
-          </Text>
-        )}
         {parts.some(part => part.value !== '') && (
           <Button
             compact

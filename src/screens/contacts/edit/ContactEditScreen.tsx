@@ -99,9 +99,8 @@ export function ContactEditScreen({
   }
 
   const submit = (afterwards?: () => Promise<void>) =>
-    form.handleSubmit(
-      values => attempt(() => saveAndLeave(values).then(afterwards)),
-      () => toast({ message: t('edit.checkFields'), failure: true }),
+    form.handleSubmit(values =>
+      attempt(() => saveAndLeave(values).then(afterwards)),
     )();
 
   return (
