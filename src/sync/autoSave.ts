@@ -7,6 +7,7 @@ import { expectGone } from '../usecases/backups/losses';
 import { reviewChanges } from '../usecases/backups/reviewChanges';
 import { readBook } from '../usecases/book/readBook';
 
+const COUNT_DELAY_MS = 50;
 // An account that syncs delivers its changes in several goes.
 const SETTLE_MS = 2000;
 // Someone who edits, stars or merges in the app usually goes on to the next.
@@ -59,18 +60,20 @@ async function scheduleBackground(core: Core, task: () => Promise<void>) {
  */
 export function startAutoSave(core: Core, backgroundTask: () => Promise<void>) {
   const report = reportTo(core);
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const checkIn = (ms: number, options: { save: boolean }) =>
+    setTimeout(() => check(core, options).catch(report), ms);
+  let countTimer: ReturnType<typeof checkIn> | undefined;
+  let saveTimer: typeof countTimer;
   let saveAt = 0;
 
   function onChange(settleMs: number) {
-    check(core, { save: false }).catch(report);
-    clearTimeout(timer);
+    // One edit can change the book, the stars and the groups: count once.
+    clearTimeout(countTimer);
+    countTimer = checkIn(COUNT_DELAY_MS, { save: false });
+    clearTimeout(saveTimer);
     if (!isOn(core)) return;
     saveAt = Math.max(saveAt, Date.now() + settleMs);
-    timer = setTimeout(
-      () => check(core, { save: true }).catch(report),
-      saveAt - Date.now(),
-    );
+    saveTimer = checkIn(saveAt - Date.now(), { save: true });
   }
 
   function onBook(now: BookState, before: BookState) {

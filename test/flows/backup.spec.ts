@@ -44,7 +44,6 @@ const editInSystemApp = async (phone: PhoneDriver) =>
   );
 
 test('acceptance 5: backup and export', async ({ phone, page }) => {
-  await page.setViewportSize({ width: 1280, height: 960 });
   await phone.open({ contacts, hidePanel: false });
   await openBackups(phone);
   await phone.tap('Back up now');

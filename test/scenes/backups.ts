@@ -1,4 +1,3 @@
-import { everyFieldCard } from '../support/everyFieldCard';
 import { expect } from '../support/fixtures';
 import { person } from '../support/people';
 import type { PhoneDriver } from '../support/phoneDriver';
@@ -11,7 +10,6 @@ const contacts = [
     mobile: '+34 600 111 222',
     email: 'ana@example.com',
     company: 'Harbor & Pine',
-    photo: everyFieldCard.photo,
     star: 0,
     groups: ['Team'],
   }),
@@ -50,6 +48,7 @@ scene('backups', async (phone, capture) => {
   await backUp(phone);
   await phone.setSystem({ clockOffsetMs: 0 });
   await backUp(phone);
+  await expect(page.getByRole('status')).toHaveCount(0);
   await capture('backups-history');
   await tap(t('backups.kinds.manual'));
   await capture('backups-sheet');

@@ -7,8 +7,8 @@ import type { Core } from '../../store/core';
 import { personOf } from './snapshot';
 
 /**
- * Records a loss when many of the backup's people are gone, and forgets those of
- * earlier losses who are back. The caller holds the backups' lock.
+ * Records a loss when many of the backup's people are gone, and forgets
+ * everyone who is back. The caller holds the backups' lock.
  */
 export async function trackLosses(
   { backups, services }: Core,
@@ -16,7 +16,8 @@ export async function trackLosses(
   since?: { backup: Backup; deleted: readonly string[] },
 ) {
   const known = await backups.watch.load();
-  if (!since?.deleted.length && known.losses.length === 0) return;
+  const isAnyoneGone = known.losses.length + known.expected.length > 0;
+  if (!isAnyoneGone && !since?.deleted.length) return;
 
   const present = new Set(await mapPaced(contacts, personOf));
   const missing = (people: readonly string[]) =>
@@ -25,7 +26,7 @@ export async function trackLosses(
     .map(loss => ({ ...loss, people: missing(loss.people) }))
     .filter(loss => loss.people.length > 0);
 
-  const expected = new Set(known.expected);
+  const expected = new Set(missing(known.expected));
   const people = missing(since?.deleted ?? []).filter(p => !expected.has(p));
   if (since && isMassLoss(people.length, since.backup.contactCount)) {
     const { id, pinned } = since.backup;
@@ -36,8 +37,9 @@ export async function trackLosses(
     const others = losses.filter(loss => loss.backupId !== id);
     losses = [{ backupId: id, people }, ...others];
   }
-  if (JSON.stringify(losses) === JSON.stringify(known.losses)) return;
-  await backups.watch.update(watch => ({ ...watch, losses }));
+  const watch = { ...known, expected: [...expected], losses };
+  if (JSON.stringify(watch) === JSON.stringify(known)) return;
+  await backups.watch.update(() => watch);
 }
 
 /** Contacts that the user merged or deleted in the app have not vanished. */

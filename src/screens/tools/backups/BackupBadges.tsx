@@ -19,23 +19,25 @@ export const flagsOf = (backup: Backup) =>
       ({ flag, tone: flag === 'damaged' ? 'danger' : 'warning' }) as const,
   );
 
-export function FlagBadges({ backup }: { backup: Backup }) {
-  const { t } = useTranslation();
-  return flagsOf(backup).map(({ flag, tone }) => (
-    <Badge key={flag} tone={tone} label={t(`backups.flags.${flag}`)} />
-  ));
+interface BackupBadgesProps {
+  backup: Backup;
+  /** Leaves out "Verified". */
+  brief?: boolean;
 }
 
-export function BackupBadges({ backup }: { backup: Backup }) {
+/** Where a backup is stored, and whether it is whole. */
+export function BackupBadges({ backup, brief }: BackupBadgesProps) {
   const { t } = useTranslation();
   const { damaged, state } = backup;
   return (
     <Stack row wrap gap={space.xs}>
-      {!damaged && (
+      {!brief && !damaged && (
         <Badge tone="accent" icon="checkmark" label={t('backups.verified')} />
       )}
       <Badge {...STATE_LOOKS[state]} label={t(`backups.states.${state}`)} />
-      <FlagBadges backup={backup} />
+      {flagsOf(backup).map(({ flag, tone }) => (
+        <Badge key={flag} tone={tone} label={t(`backups.flags.${flag}`)} />
+      ))}
     </Stack>
   );
 }

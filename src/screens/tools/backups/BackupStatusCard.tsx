@@ -17,7 +17,7 @@ import {
 } from '../../../hooks/useBackups';
 import { useBook } from '../../../hooks/useCore';
 import { GUTTER, space } from '../../../theme';
-import { FlagBadges, flagsOf } from './BackupBadges';
+import { BackupBadges } from './BackupBadges';
 import { BackupWarnings } from './BackupWarnings';
 
 const useIsBookEmpty = () =>
@@ -57,11 +57,7 @@ function Summary() {
         <Text preset="detail" color="muted">
           {detail()}
         </Text>
-        {last && flagsOf(last).length > 0 && (
-          <Stack row wrap gap={space.xs}>
-            <FlagBadges backup={last} />
-          </Stack>
-        )}
+        {last && <BackupBadges brief backup={last} />}
       </Stack>
     </Stack>
   );
