@@ -220,3 +220,19 @@ test('a card with both mobiles shows that they are one person’s', () => {
     ),
   ).toEqual(['0,1,2']);
 });
+
+test('two halves of a name meet only in the whole', () => {
+  const halves = [
+    card('Ana', mobile),
+    card('', { ...mobile, familyName: 'Ruiz' }),
+  ];
+  expect(clearGroups(...halves)).toEqual([]);
+  expect(clearGroups(...halves, card('Ana Ruiz', mobile))).toEqual(['0,1,2']);
+  expect(
+    clearGroups(
+      card('Mark', mobile),
+      card('Mary', mobile),
+      card('M Roman', mobile),
+    ),
+  ).toEqual([]);
+});

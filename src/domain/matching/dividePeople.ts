@@ -46,7 +46,11 @@ function untangle<C extends Card>(
     }
   });
   // The fullest goes first: a card with both mobiles shows that they are one person's.
-  const fullestFirst = [...knot].sort((a, b) => b.lines.size - a.lines.size);
+  const fullestFirst = [...knot].sort(
+    (a, b) =>
+      fullNamesOf(b).length - fullNamesOf(a).length ||
+      b.lines.size - a.lines.size,
+  );
   const groups = indexBy(fullestFirst, member => [find(knot.indexOf(member))]);
   return [...groups.values()].flatMap(group => uniteAll(group, fits) ?? group);
 }

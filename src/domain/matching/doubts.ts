@@ -1,14 +1,8 @@
 import type { PartialDate } from '../contact/types';
 import { inBoth, some } from './collections';
 import { compareNames } from './nameAgreement';
-import {
-  fullNamesOf,
-  isEmailLine,
-  likelyMobilesOf,
-  mobilesOf,
-  type Person,
-} from './person';
-import { namesGeneration, type Name } from './readName';
+import { isEmailLine, likelyMobilesOf, mobilesOf, type Person } from './person';
+import { hasBothParts, namesGeneration, type Name } from './readName';
 import type { Doubt } from './types';
 
 /** The phones and emails that are not personal: cards with unlike names hold them. */
@@ -40,11 +34,19 @@ const mobilesDiffer = (a: Person, b: Person) =>
 const isMobileOf = (a: Person, b: Person, line: string) =>
   mobilesOf(a).has(line) || mobilesOf(b).has(line);
 
+const hasFullName = ({ names }: Person) => names.some(name => name.full);
+
+/** Beside "Ana Ruiz", the cards "Ana" and "Ruiz" need not agree with each other. */
+const decidingNames = (person: Person) =>
+  person.names.length > 1 && hasFullName(person)
+    ? person.names.filter(hasBothParts)
+    : person.names;
+
 function namesAgree(a: Person, b: Person) {
   const mobilesVouch = () =>
     inBoth(a.lines, b.lines).some(line => isMobileOf(a, b, line)) &&
     !mobilesDiffer(a, b);
-  return !anyPair(a.names, b.names, (first, second) => {
+  return !anyPair(decidingNames(a), decidingNames(b), (first, second) => {
     const likeness = compareNames(first, second);
     return likeness === 'unlike' || (likeness === 'loose' && !mobilesVouch());
   });
@@ -128,12 +130,15 @@ export function doubtsAbout(
 
 /** A line is personal when all who hold it have agreeing names. */
 export function isPersonal(holders: readonly Person[]) {
-  const spellings = new Map<string, Person>();
-  return holders.every(holder => {
+  const anyIsFull = holders.some(hasFullName);
+  const deciding = holders.filter(
+    ({ names }) => !anyIsFull || names.some(hasBothParts),
+  );
+  const checked = new Set<string>();
+  return deciding.every(holder => {
     const spelling = holder.names.map(name => name.key).join();
-    if (spellings.has(spelling)) return true;
-    const clashes = some(spellings.values(), seen => !namesAgree(seen, holder));
-    spellings.set(spelling, holder);
-    return !clashes;
+    if (checked.has(spelling)) return true;
+    checked.add(spelling);
+    return holders.every(other => namesAgree(holder, other));
   });
 }

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import type { Name } from './readName';
+import { hasBothParts, type Name } from './readName';
 
 /** A `loose` likeness counts only when the cards' mobile numbers vouch for it. */
 type Likeness = 'agree' | 'loose' | 'unlike';
@@ -104,9 +104,6 @@ function compareParts(a: Name, b: Name, syllabic: boolean): Likeness {
   return weakest([swapped, 'loose']);
 }
 
-const hasBothParts = (name: Name) =>
-  name.given.length > 0 && name.family.length > 0;
-
 /** Names agree when equal, swapped, or apart by an initial, a missing part or a typo. */
 export function compareNames(a: Name, b: Name): Likeness {
   if (a.key === b.key) return 'agree';
@@ -125,6 +122,13 @@ export function compareNames(a: Name, b: Name): Likeness {
 
   const syllabic = a.isSyllabic || b.isSyllabic;
   if (hasBothParts(a) && hasBothParts(b)) return compareParts(a, b, syllabic);
+  const onlyFamiliesMeet =
+    Math.min(a.given.length, b.given.length) === 0 &&
+    Math.min(a.family.length, b.family.length) > 0;
+  const byFamily = onlyFamiliesMeet
+    ? compareFamily(a.family, b.family, syllabic)
+    : 'unlike';
+  if (byFamily !== 'unlike') return byFamily;
   if (hasBothParts(a)) return compareLoneWords(wordsB, a, syllabic);
   if (hasBothParts(b)) return compareLoneWords(wordsA, b, syllabic);
   return compareGiven(wordsA, wordsB, syllabic);

@@ -29,6 +29,9 @@ const wordsOf = (text?: string): string[] =>
 const shortSuffix = (word: string) =>
   word.replace(/^(j|s)(unio|enio|n)r$/, '$1r');
 
+export const hasBothParts = (name: Name) =>
+  name.given.length > 0 && name.family.length > 0;
+
 export const namesGeneration = (name: Name) => GENERATION.test(name.suffix);
 
 /** Undefined for a card with no name, no nickname and no company. */

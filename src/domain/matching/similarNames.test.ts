@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import { distance } from 'fastest-levenshtein';
 import { finish } from '../../../test/support/matching';
 import { pairsOf } from './collections';
 import { matchCrowdedNames } from './crowdedNames';
-import { areSimilar, findSimilarNames } from './similarNames';
+import { findSimilarNames } from './similarNames';
 
 function pairsFound(find) {
   const pairs = new Set();
@@ -17,7 +18,11 @@ function pairsFound(find) {
 
 const allPairs = names =>
   pairsOf(names.map((_, at) => at))
-    .filter(([a, b]) => areSimilar(names[a], names[b]))
+    .filter(
+      ([a, b]) =>
+        Math.min(names[a].length, names[b].length) >= 4 &&
+        distance(names[a], names[b]) <= 2,
+    )
     .map(pair => pair.join('-'))
     .sort();
 

@@ -1,4 +1,3 @@
-import { distance } from 'fastest-levenshtein';
 import { addTo } from './collections';
 import { matchCrowdedNames, type OnSimilar } from './crowdedNames';
 import { stretch, visit, type Steps } from './steps';
@@ -22,13 +21,29 @@ function withNarrowLetters(names: readonly string[]) {
   return names.map(name => name.replace(SURROGATE_PAIRS, narrow));
 }
 
+/** Linear in the length, where the full distance is quadratic: a name may be a pasted page. */
+function isWithin(edits: number, a: string, b: string): boolean {
+  if (edits === 0) return a === b;
+  if (Math.abs(a.length - b.length) > edits) return false;
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at++;
+  if (at === a.length || at === b.length) return true;
+  const restA = a.slice(at + 1);
+  const restB = b.slice(at + 1);
+  return (
+    isWithin(edits - 1, restA, restB) ||
+    isWithin(edits - 1, restA, b.slice(at)) ||
+    isWithin(edits - 1, a.slice(at), restB)
+  );
+}
+
 /** The similar-name rule, for two normalized names. */
 export function areSimilar(first: string, second: string) {
   const [a, b] = withNarrowLetters([first, second]);
   return (
     a !== b &&
     Math.min(a.length, b.length) >= FEWEST_LETTERS &&
-    distance(a, b) <= MOST_EDITS
+    isWithin(MOST_EDITS, a, b)
   );
 }
 
@@ -109,7 +124,7 @@ export function* findSimilarNames(
       if (removed & (removed - 1) || added & (added - 1)) continue;
       if (lastComparedWith[other] === at) continue;
       lastComparedWith[other] = at;
-      if (distance(names[at], names[other]) <= MOST_EDITS) {
+      if (isWithin(MOST_EDITS, names[at], names[other])) {
         onSimilar(at, [other]);
       }
     }

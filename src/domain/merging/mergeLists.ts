@@ -1,7 +1,7 @@
 import type { ListField } from '../contact/card';
 import { isStandardLabel } from '../contact/labels';
 import type { Card } from '../contact/types';
-import { fullness, holds, isSameText, type ListValue } from './values';
+import { fullness, holds, isSameText, lineKey, type ListValue } from './values';
 
 interface Entry {
   value: ListValue;
@@ -28,7 +28,7 @@ const labelsClash = (a: Entry, b: Entry, fromRank: number) =>
 function groupSpellings(field: ListField, entries: readonly Entry[]) {
   // A number is one line whatever it is called; a sister who is also the manager is two facts.
   const labelMatters = field !== 'phones' && field !== 'emails';
-  const groups: Entry[][] = [];
+  const groupsByKey = new Map<string, Entry[][]>();
   const groupOf = new Map<Entry, Entry[]>();
   const fullestFirst = [...entries].sort(
     (a, b) => fullness(b.value) - fullness(a.value),
@@ -36,6 +36,9 @@ function groupSpellings(field: ListField, entries: readonly Entry[]) {
   for (const entry of fullestFirst) {
     const clashes = (other: Entry) =>
       labelMatters && labelsClash(entry, other, STANDARD_LABEL);
+    const key = lineKey(entry.value);
+    const groups = groupsByKey.get(key) ?? [];
+    groupsByKey.set(key, groups);
     const group =
       groups.find(
         all => holds(all[0].value, entry.value) && !all.some(clashes),

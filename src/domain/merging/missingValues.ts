@@ -1,7 +1,7 @@
 import { LIST_FIELDS, TEXT_FIELDS, type CardField } from '../contact/card';
 import { collapseSpaces } from '../contact/normalize';
 import type { Card } from '../contact/types';
-import { holds, isSameText, type ListValue } from './values';
+import { holds, isSameText, lineKey, type ListValue } from './values';
 
 function lacksText(
   field: (typeof TEXT_FIELDS)[number],
@@ -16,10 +16,16 @@ function lacksText(
     .some(line => !kept.includes(collapseSpaces(line)));
 }
 
-const lacksEntry = (
+function lacksEntry(
   wanted: readonly ListValue[],
   actual: readonly ListValue[],
-) => wanted.some(value => !actual.some(kept => holds(kept, value)));
+) {
+  const keys = actual.map(lineKey);
+  return wanted.some(value => {
+    const key = lineKey(value);
+    return !actual.some((kept, at) => keys[at] === key && holds(kept, value));
+  });
+}
 
 /**
  * The fields of `wanted` with a value that `actual` lacks. Accounts reorder lists,

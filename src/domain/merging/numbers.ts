@@ -35,6 +35,12 @@ export function holdsNumber(kept: string, other: string) {
   );
 }
 
+/** Equal for two numbers if one can hold the other. */
+export function numberKey(number: string) {
+  const { digits } = readNumber(number);
+  return phoneKey(digits) ?? digits;
+}
+
 /** A country code counts for more than any digits. */
 export function numberFullness(number: string) {
   const { isInternational, digits } = readNumber(number);

@@ -1,7 +1,7 @@
 import type { ListField } from '../contact/card';
 import { collapseSpaces } from '../contact/normalize';
 import type { Card, PartialDate } from '../contact/types';
-import { holdsNumber, numberFullness } from './numbers';
+import { holdsNumber, numberFullness, numberKey } from './numbers';
 
 export type ListValue = Card[ListField][number];
 
@@ -33,6 +33,12 @@ export function holds<Value extends ListValue | PartialDate>(
   }
   const known = partsOf(kept);
   return partsOf(other).every(part => known.includes(part));
+}
+
+/** Only values with the same key need comparing: a merged chain can hold a thousand numbers. */
+export function lineKey(value: ListValue) {
+  if ('number' in value) return numberKey(value.number);
+  return 'address' in value ? foldedText(value.address) : '';
 }
 
 export const fullness = (value: ListValue | PartialDate) =>
