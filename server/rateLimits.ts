@@ -22,7 +22,7 @@ const RATES = {
 export type Rates = typeof RATES;
 
 /** Counts against a limit that all servers share, and refuses once it is passed. */
-export type Spend = (
+type Spend = (
   rate: keyof Rates,
   spender: string,
   points?: number,

@@ -5,7 +5,11 @@ import { until } from './backend';
 export async function holdUploads(backend) {
   const client = new Client(backend.database.url);
   await client.connect();
-  await client.query('BEGIN; LOCK backups IN SHARE MODE');
+  await client.query(`
+    CREATE OR REPLACE FUNCTION hold() RETURNS trigger LANGUAGE plpgsql
+      AS 'BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NULL; END';
+    CREATE OR REPLACE TRIGGER hold BEFORE INSERT ON backups EXECUTE FUNCTION hold();
+    SELECT pg_advisory_lock(1)`);
 
   const waiters = () =>
     backend.sql(
