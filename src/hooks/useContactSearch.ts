@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Card } from '../domain/contact/types';
 import { parseQuery } from '../domain/search/query';
 import type { Match } from '../domain/search/ranges';
@@ -9,7 +9,6 @@ import { createDerivation, useDerived } from './useDerived';
 export type RowMatch = Partial<Match>;
 
 export interface Search<Item> {
-  /** What the results are for. It trails what was typed by a moment. */
   query: string;
   results: readonly Item[];
   matchOf(card: Card): RowMatch | undefined;
@@ -22,10 +21,8 @@ const indexing = createDerivation(indexForSearch);
 /** The cards that match, best first; all of them, in order, for an empty query. */
 export function useContactSearch<Item extends Card>(
   cards: readonly Item[],
-  typed: string,
+  query: string,
 ): Search<Item> {
-  // The field shows a keystroke before the list does.
-  const query = useDeferredValue(typed);
   const { latest, isCurrent } = useDerived(indexing, cards);
   const everyone = useMemo<Search<Item>>(
     () => ({

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Contact } from '../domain/contact/types';
 import {
@@ -15,8 +15,7 @@ const NOBODY: readonly Contact[] = [];
 const indexing = createDerivation(indexForKeypad);
 
 /** Whom the digits spell or reach, favorites first. With no digits, the favorites. */
-export function useKeypadMatches(typed: string): Search<Contact> {
-  const dialled = useDeferredValue(typed);
+export function useKeypadMatches(dialled: string): Search<Contact> {
   const favorites = useStore(useCore().favorites);
   const isLoading = useBook(book => book.status === 'loading');
   const { latest, isCurrent } = useDerived(

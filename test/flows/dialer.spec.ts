@@ -63,7 +63,7 @@ test('a number is typed, corrected, called and cleared', async ({
   await phone.tap('Call');
   await expect.poll(phone.links).toEqual(['tel:+34600111222']);
   await erase.click(HOLD);
-  await expect(page.getByTestId('dialled')).toHaveText('');
+  await expect(page.getByTestId('dialled')).toBeHidden();
 });
 
 test('a pasted number goes into a new contact', async ({ phone, page }) => {

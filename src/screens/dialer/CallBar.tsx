@@ -1,6 +1,6 @@
 import type { Dispatch, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/ui';
+import { Icon, Text } from '../../components/ui';
 import { dialString } from '../../domain/links/dialString';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useRoutes } from '../../navigation/routes';
@@ -22,11 +22,17 @@ export function CallBar({ dialled, onChange }: CallBarProps) {
   return (
     <KeyRow>
       <PadButton
-        aria-label={t('contacts.add')}
         disabled={!isNumber}
         onPress={() => routes.navigate('ContactEdit', { phone: dialled })}
       >
-        <Icon name="person-add-outline" size={24} color="accent" />
+        <Text
+          preset="label"
+          color="accent"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {t('contacts.add')}
+        </Text>
       </PadButton>
       <PadButton
         aria-label={t('actions.call')}

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { dialString } from '../../domain/links/dialString';
 import { useCore } from '../../hooks/useCore';
 import { useAttempt, useToast } from '../../hooks/useFeedback';
@@ -37,21 +37,11 @@ export function DialerScreen() {
     });
 
   return (
-    <Screen
-      title={t('tabs.Dialer')}
-      actions={
-        <IconButton
-          icon="clipboard-outline"
-          variant="soft"
-          label={t('dialer.paste')}
-          onPress={paste}
-        />
-      }
-    >
+    <Screen title={t('tabs.Dialer')}>
       <MatchList matches={matches} />
       <View style={styles.pad}>
         <View style={styles.controls}>
-          <NumberLine dialled={dialled} />
+          <NumberLine dialled={dialled} onPaste={paste} />
           <Keypad onKey={press} />
           <CallBar dialled={dialled} onChange={setDialled} />
         </View>

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/ui';
+import { Button, Text } from '../../components/ui';
 import { formatDialled } from '../../domain/keypad/formatDialled';
 import { useCore } from '../../hooks/useCore';
 import { useFormats } from '../../hooks/useLocale';
@@ -11,22 +12,41 @@ function presetFor({ length }: string) {
   return length <= 19 ? 'title' : 'strong';
 }
 
-export function NumberLine({ dialled }: { dialled: string }) {
+interface NumberLineProps {
+  dialled: string;
+  onPaste(): void;
+}
+
+/** The number so far. While there is none, it offers to paste one. */
+export function NumberLine({ dialled, onPaste }: NumberLineProps) {
+  const { t } = useTranslation();
   const format = useFormats();
   const number = formatDialled(dialled, useCore().services.device.region());
   return (
     <View style={[styles.line, { minHeight: useKeyHeight() }]}>
-      <Text
-        testID="dialled"
-        aria-live="polite"
-        preset={presetFor(number)}
-        align="center"
-        maxFontSizeMultiplier={1.2}
-      >
-        {number && format.ltr(number)}
-      </Text>
+      {number === '' ? (
+        <Button
+          compact
+          variant="plain"
+          icon="clipboard-outline"
+          label={t('dialer.paste')}
+          onPress={onPaste}
+        />
+      ) : (
+        <Text
+          testID="dialled"
+          aria-live="polite"
+          preset={presetFor(number)}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {format.ltr(number)}
+        </Text>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ line: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -119,7 +119,7 @@ export const ContactList = memo(function ContactList({
       {hasIndex && (
         <LetterIndex
           stops={lettered.stops}
-          onPick={({ row }) => list.current?.scrollToIndex({ index: row })}
+          onPick={({ row }) => list.current?.scrollToIndex({ index: row, animated: false })}
         />
       )}
     </View>

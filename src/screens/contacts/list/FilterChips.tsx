@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, IconButton, Sheet } from '../../../components/ui';
+import { Chip, Sheet } from '../../../components/ui';
 import type { Filters, ValueField } from '../../../domain/listing/filters';
 import { space } from '../../../theme';
 import { PeriodChoices, ValueChoices } from './FilterChoices';
@@ -65,15 +65,6 @@ export const FilterChips = memo(function FilterChips({
           filters.created && t(`filters.periods.${filters.created}`),
         )}
       </ScrollView>
-      {filtering.isActive && (
-        <IconButton
-          icon="close"
-          color="secondary"
-          label={t('filters.clear')}
-          style={styles.clear}
-          onPress={filtering.clear}
-        />
-      )}
       <Sheet
         visible={open !== undefined}
         title={open ? titleOf(open) : ''}
@@ -98,11 +89,6 @@ export const FilterChips = memo(function FilterChips({
 });
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: space.xs,
-  },
+  bar: { paddingTop: space.xs },
   chips: { gap: space.sm, paddingHorizontal: space.md },
-  clear: { marginEnd: space.sm },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack, Text } from '../../../components/ui';
+import { Button, Stack, Text } from '../../../components/ui';
 import type { Contact } from '../../../domain/contact/types';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { Search } from '../../../hooks/useContactSearch';
@@ -22,17 +22,24 @@ export function ResultBar({ search, filtering }: ResultBarProps) {
   if (!isNarrowed || passed.length === 0) return null;
   return (
     <Stack row wrap gap={0} style={styles.bar}>
-      <Text preset="label" color="muted">
+      <Text preset="label" color="muted" style={styles.count}>
         {count}
       </Text>
+      {isActive && (
+        <Button
+          compact
+          variant="plain"
+          label={t('filters.clear')}
+          style={styles.action}
+          onPress={filtering.clear}
+        />
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: 28,
-    justifyContent: 'space-between',
-    paddingStart: space.md,
-  },
+  bar: { minHeight: space.xl, paddingStart: space.md, paddingEnd: space.sm },
+  count: { flexGrow: 1 },
+  action: { paddingHorizontal: space.sm },
 });
