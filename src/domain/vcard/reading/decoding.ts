@@ -36,7 +36,7 @@ export const decodeLeniently = (bytes: string, charset = 'utf-8') =>
 /** The text of a string of bytes, or undefined if they are not in this charset. */
 export function decodeStrictly(bytes: string, charset: string | undefined) {
   try {
-    // On Hermes this pair decodes a short value eight times as fast as TextDecoder.
+    // On Hermes this pair decodes a short value eight times as fast as the library.
     // Its result is a new string too, and so needs no `detach`.
     if (!charset) return decodeURIComponent(escape(bytes));
     if (!BEYOND_ASCII.test(bytes)) return detach(bytes);
