@@ -41,6 +41,7 @@ const NO_LABEL =
   /^(pref|voice|msg|text|internet|x400|dom|intl|postal|parcel)$/i;
 
 const standardLabel = (text: string) =>
+  BY_SPELLING.get(text.toLowerCase()) ??
   BY_SPELLING.get(text.toLowerCase().replace(/[\s_-]/g, ''));
 
 export function labelText(label: StandardLabel): string {

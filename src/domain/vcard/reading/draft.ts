@@ -28,9 +28,10 @@ export function add<Field extends ListField>(
   item: Card[Field][number],
 ) {
   const lists = card as unknown as Record<Field, unknown[]>;
+  const list = lists[field];
   // An empty list is shared between cards.
-  if (lists[field].length === 0) lists[field] = [item];
-  else lists[field].push(item);
+  if (list.length === 0) lists[field] = [item];
+  else list.push(item);
 }
 
 export const notify = (draft: Draft, kind: Notice['kind'], about: Property) =>

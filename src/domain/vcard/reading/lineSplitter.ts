@@ -51,7 +51,7 @@ export function createLineSplitter(onLine: (line: string) => void) {
   }
 
   return {
-    isUtf16: () => Boolean(utf16),
+    isUtf16: () => !!utf16,
     push(chunk: Uint8Array) {
       let bytes = firstByte ? Uint8Array.from([...firstByte, ...chunk]) : chunk;
       if (utf16 === undefined) {

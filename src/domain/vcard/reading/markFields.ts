@@ -40,7 +40,8 @@ const readAccount: PropertyReader = (draft, property) => {
   const type = property.value;
   const name = property.head.parameters.get('X-NAME') ?? '';
   if (type === 'local' || type === 'cloud' || type === 'exchange') {
-    (draft.accounts ??= []).push({ name, type });
+    if (draft.accounts) draft.accounts.push({ name, type });
+    else draft.accounts = [{ name, type }];
   } else {
     keepAsExtra(draft, property);
   }

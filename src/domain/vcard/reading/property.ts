@@ -28,8 +28,12 @@ export function textOf(property: Property): string {
 }
 
 export function partsOf(property: Property, separator: ';' | ',' = ';') {
-  const parts = splitText(property.value, separator);
-  const mayHaveEdges = !isExact(property) && property.value.includes(' ');
+  const { value } = property;
+  // Most names end in three empty parts, and splitting is slow on Hermes.
+  const isPadded =
+    separator === ';' && value.endsWith(';;;') && !value.endsWith('\\;;;');
+  const parts = splitText(isPadded ? value.slice(0, -3) : value, separator);
+  const mayHaveEdges = !isExact(property) && value.includes(' ');
   return mayHaveEdges ? parts.map(part => part.trim()) : parts;
 }
 

@@ -86,7 +86,7 @@ const withModernEscapes = (value: string) =>
 const readOther: PropertyReader = (draft, property) => {
   const { head } = property;
   if (head === NO_HEAD) notify(draft, 'unreadableLine', property);
-  if (BOOKKEEPING.test(head.name) || COMPANIONS.has(head.name)) return;
+  if (COMPANIONS.has(head.name) || BOOKKEEPING.test(head.name)) return;
   if (head.isBinary || DATA_URI.test(property.value)) {
     notify(draft, 'attachment', property);
   } else {
