@@ -4,11 +4,13 @@ import { parseQuery } from '../domain/search/query';
 import type { Match } from '../domain/search/ranges';
 import { indexForSearch } from '../usecases/search/indexCards';
 import { createDerivation, useDerived } from './useDerived';
+import { useLagging } from './useLagging';
 
 /** What to mark in a row: parts of the display name, or another field that matched. */
 export type RowMatch = Partial<Match>;
 
 export interface Search<Item> {
+  /** What the results are for. It trails what was typed by a moment. */
   query: string;
   results: readonly Item[];
   matchOf(card: Card): RowMatch | undefined;
@@ -21,8 +23,9 @@ const indexing = createDerivation(indexForSearch);
 /** The cards that match, best first; all of them, in order, for an empty query. */
 export function useContactSearch<Item extends Card>(
   cards: readonly Item[],
-  query: string,
+  typed: string,
 ): Search<Item> {
+  const query = useLagging(typed);
   const { latest, isCurrent } = useDerived(indexing, cards);
   const everyone = useMemo<Search<Item>>(
     () => ({

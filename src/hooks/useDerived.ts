@@ -47,15 +47,19 @@ export function useDerived<Item extends Card, Value>(
   useEffect(() => {
     if (isCurrent) return undefined;
     let isWanted = true;
-    derivation.run(cards).then(
-      value => isWanted && setLatest({ derivation, cards, value }),
-      // Thrown while rendering, it reaches the screen's error boundary.
-      error =>
-        setLatest(() => {
-          throw error;
-        }),
-    );
+    const start = () =>
+      derivation.run(cards).then(
+        value => isWanted && setLatest({ derivation, cards, value }),
+        // Thrown while rendering, it reaches the screen's error boundary.
+        error =>
+          setLatest(() => {
+            throw error;
+          }),
+      );
+    // The screen draws first.
+    const timer = setTimeout(start, 0);
     return () => {
+      clearTimeout(timer);
       isWanted = false;
     };
   }, [derivation, cards, isCurrent]);

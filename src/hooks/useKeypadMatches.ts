@@ -8,6 +8,7 @@ import {
 import type { Search } from './useContactSearch';
 import { useBook, useCore } from './useCore';
 import { createDerivation, useDerived } from './useDerived';
+import { useLagging } from './useLagging';
 import { useContactListing } from './useSortedContacts';
 
 const NOBODY: readonly Contact[] = [];
@@ -15,7 +16,8 @@ const NOBODY: readonly Contact[] = [];
 const indexing = createDerivation(indexForKeypad);
 
 /** Whom the digits spell or reach, favorites first. With no digits, the favorites. */
-export function useKeypadMatches(dialled: string): Search<Contact> {
+export function useKeypadMatches(typed: string): Search<Contact> {
+  const dialled = useLagging(typed);
   const favorites = useStore(useCore().favorites);
   const isLoading = useBook(book => book.status === 'loading');
   const { latest, isCurrent } = useDerived(

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ContactRow } from '../../components/ContactRow';
@@ -21,6 +21,10 @@ import { useFormats } from '../../hooks/useLocale';
 import { useStar } from '../../hooks/useStar';
 import { useRoutes } from '../../navigation/routes';
 import { space } from '../../theme';
+
+// Each key redraws the matches, and few people scroll them.
+const DRAW_DISTANCE = 64;
+const MATCHES_AT_A_TIME = 100;
 
 function MatchRow({ contact, match }: { contact: Contact; match?: RowMatch }) {
   const { t } = useTranslation();
@@ -83,6 +87,8 @@ export const MatchList = memo(function MatchList({
 }) {
   const { t } = useTranslation();
   const list = useListFromTop<Contact>(query);
+  const [limit, setLimit] = useState(MATCHES_AT_A_TIME);
+  const shown = useMemo(() => results.slice(0, limit), [results, limit]);
   useAnnouncement(
     status === 'done' && t('common.contactCount', { count: results.length }),
   );
@@ -91,7 +97,9 @@ export const MatchList = memo(function MatchList({
       {results.length > 0 ? (
         <List
           ref={list}
-          data={results}
+          drawDistance={DRAW_DISTANCE}
+          data={shown}
+          onEndReached={() => setLimit(shown.length + MATCHES_AT_A_TIME)}
           renderItem={({ item }) => (
             <MatchRow contact={item} match={matchOf(item)} />
           )}

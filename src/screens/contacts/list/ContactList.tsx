@@ -18,12 +18,15 @@ import { makeStyles, space } from '../../../theme';
 import { LetterIndex } from './LetterIndex';
 import { ListedContact } from './ListedContact';
 import type { Filtering } from './useFiltering';
+import { useRowJump } from './useRowJump';
 
 /** A contact, or the letter that heads a section. */
 type Item = Contact | string;
 
 /** About a screenful needs no index. */
 const FEWEST_FOR_INDEX = 10;
+// Every keystroke and jump redraws the rows beyond the edge too.
+const DRAW_DISTANCE = 128;
 
 function withLetters({ cards, sections }: Listing<Contact>) {
   const parts = sections.flatMap(({ letter, start }, i) => [
@@ -72,6 +75,7 @@ export const ContactList = memo(function ContactList({
   const { passed, filters } = filtering;
   const isReading = useBook(book => book.status === 'loading');
   const list = useListFromTop<Item>(JSON.stringify([search.query, filters]));
+  const { jumpTo, settle } = useRowJump(list);
   const lettered = useMemo(() => withLetters(listing), [listing]);
   const isWhole = search.status === 'idle' && !filtering.isActive;
   const hasIndex = isWhole && passed.length >= FEWEST_FOR_INDEX;
@@ -92,6 +96,8 @@ export const ContactList = memo(function ContactList({
     <View style={styles.fill}>
       <List<Item>
         ref={list}
+        drawDistance={DRAW_DISTANCE}
+        onCommitLayoutEffect={isWhole ? settle : undefined}
         data={isWhole ? lettered.items : passed}
         stickyHeaderIndices={isWhole ? lettered.headerRows : undefined}
         showsVerticalScrollIndicator={!hasIndex}
@@ -117,10 +123,7 @@ export const ContactList = memo(function ContactList({
         }
       />
       {hasIndex && (
-        <LetterIndex
-          stops={lettered.stops}
-          onPick={({ row }) => list.current?.scrollToIndex({ index: row, animated: false })}
-        />
+        <LetterIndex stops={lettered.stops} onPick={({ row }) => jumpTo(row)} />
       )}
     </View>
   );
