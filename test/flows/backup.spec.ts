@@ -142,7 +142,7 @@ test('low space warns, and a full disk says so', async ({ phone }) => {
   await expect(shown(phone, 'No backup yet')).toBeVisible();
 });
 
-test('vanished contacts come back from the last backup that had them', async ({
+test('the last backup that had vanished contacts is offered', async ({
   phone,
 }) => {
   await phone.open({ contacts, settings: { autoSave: true } });

@@ -5,17 +5,12 @@ import {
   type CardField,
 } from '../contact/card';
 import { hashCard, valueKey } from '../contact/fingerprint';
-import { refTo } from '../contact/personRef';
+import { refKeys, refName } from '../contact/personRef';
 import type { Card } from '../contact/types';
 import type { CardEntry } from '../vcard/types';
 import { pairOff } from './pairOff';
 
 const PAIRS_PER_STEP = 32;
-
-const refOf = (card: Card) =>
-  refTo({ ...card, id: '', containerId: '', records: [] });
-const refName = (card: Card) => refOf(card).name;
-const refKeys = (card: Card) => refOf(card).keys;
 
 /** A contact in a backup or on the phone. */
 export interface Version extends CardEntry {
@@ -24,7 +19,7 @@ export interface Version extends CardEntry {
 }
 
 /** `was` and `now` hold only the values of the field that differ. */
-export interface FieldChange {
+interface FieldChange {
   field: CardField;
   was: Card;
   now: Card;
@@ -69,7 +64,7 @@ export function fieldChanges(was: Version, now: Version): FieldChange[] {
   ];
 }
 
-export interface Comparison<Saved, Current> {
+interface Comparison<Saved, Current> {
   deleted: readonly Saved[];
   changed: readonly { was: Saved; now: Current }[];
   added: readonly Current[];

@@ -1,6 +1,6 @@
 const ITEMS_PER_STEP = 64;
 
-export interface Pairing<Before, After> {
+interface Pairing<Before, After> {
   pairs: [Before, After][];
   deleted: readonly Before[];
   added: readonly After[];

@@ -2,7 +2,7 @@ import { startOfISOWeek, subDays } from 'date-fns';
 
 const DAYS_KEPT_IN_FULL = 90;
 
-export interface RetainedBackup {
+interface RetainedBackup {
   createdAt: string;
   kind: 'manual' | 'auto';
   contactCount: number;

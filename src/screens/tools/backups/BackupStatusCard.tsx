@@ -50,7 +50,7 @@ function Summary() {
         name={last ? shield : 'shield-outline'}
         tone={last && !count ? 'accent' : 'warning'}
       />
-      <Stack fill gap={2}>
+      <Stack fill gap={space.xs}>
         <Text role="heading" preset="strong">
           {last ? t('backupStatus.last', { when }) : t('backupStatus.none')}
         </Text>

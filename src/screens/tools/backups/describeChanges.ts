@@ -9,7 +9,7 @@ import type { Card } from '../../../domain/contact/types';
 import { describeField } from '../../../i18n/describeField';
 import type { Formats } from '../../../i18n/formats';
 
-export interface DescribedChange {
+interface DescribedChange {
   field?: CardField;
   title: string;
   was: string[];
