@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Card } from '../domain/contact/types';
 import { useContactSearch } from '../hooks/useContactSearch';
+import { useListFromTop } from '../hooks/useListFromTop';
 import type { Selection } from '../hooks/useSelection';
 import { space } from '../theme';
 import { ContactRow } from './ContactRow';
@@ -39,6 +40,7 @@ export function ContactChecklist<Item extends Card & { id: string }>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { results, matchOf, status } = useContactSearch(cards, query);
+  const list = useListFromTop<Item>(query);
   const allTicked =
     results.length > 0 && results.every(card => selection.keys.has(card.id));
   return (
@@ -64,6 +66,7 @@ export function ContactChecklist<Item extends Card & { id: string }>({
         />
       </Stack>
       <List
+        ref={list}
         data={results}
         extraData={selection.keys}
         keyExtractor={card => card.id}

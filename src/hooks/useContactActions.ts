@@ -5,13 +5,6 @@ import { openLink } from '../usecases/openLink';
 import { useCore } from './useCore';
 import { useAttempt } from './useFeedback';
 
-const MISSING_APP = {
-  call: 'noPhoneApp',
-  text: 'messagesNotSetUp',
-  faceTime: 'faceTimeNotSetUp',
-  email: 'mailNotSetUp',
-} as const;
-
 /** The actions that this device has, and how to start one on a number or an address. */
 export function useContactActions() {
   const core = useCore();
@@ -30,13 +23,8 @@ export function useContactActions() {
     ),
     start: (action: ContactAction, value: string) =>
       attempt(() =>
-        openLink(
-          core,
-          actionUrl(action, value, device.platform),
-          MISSING_APP[action],
-        ),
+        openLink(core, actionUrl(action, value, device.platform), action),
       ),
-    openUrl: (url: string) =>
-      attempt(() => openLink(core, url, 'noAppForLink')),
+    openUrl: (url: string) => attempt(() => openLink(core, url, 'other')),
   };
 }

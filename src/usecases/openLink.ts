@@ -1,15 +1,26 @@
-import { Problem, type ProblemCode } from '../domain/problem';
+import { Problem } from '../domain/problem';
 import type { Core } from '../store/core';
 
-/** Hands a link to the system, or rejects with `missing` when no app takes it. */
-export async function openLink(
-  { services: { links } }: Core,
-  url: string,
-  missing: ProblemCode,
-) {
-  if (!(await links.canOpen(url))) throw new Problem(missing);
+const MISSING_APP = {
+  call: 'noPhoneApp',
+  text: 'messagesNotSetUp',
+  faceTime: 'faceTimeNotSetUp',
+  email: 'mailNotSetUp',
+  other: 'noAppForLink',
+} as const;
+
+type LinkKind = keyof typeof MISSING_APP;
+
+/** Rejects, naming the app, when this phone has none for the link. */
+export async function requireApp(core: Core, url: string, kind: LinkKind) {
+  if (!(await core.services.links.canOpen(url)))
+    throw new Problem(MISSING_APP[kind]);
+}
+
+export async function openLink(core: Core, url: string, kind: LinkKind) {
+  await requireApp(core, url, kind);
   // With an app to take it, iOS rejects only when the user declines its "Call?" prompt.
-  await links.open(url).catch(cause => {
+  await core.services.links.open(url).catch(cause => {
     throw new Problem('cancelled', {}, { cause });
   });
 }

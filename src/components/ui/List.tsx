@@ -4,6 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { Keyboard } from 'react-native';
 
 export type ListRef<Item> = FlashListRef<Item>;
 
@@ -16,7 +17,7 @@ export function List<Item>(
 ) {
   return (
     <FlashList
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}
       {...props}

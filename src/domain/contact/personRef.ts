@@ -1,3 +1,4 @@
+import { indexBy } from '../matching/collections';
 import { displayName } from './names';
 import { emailKey, normalizeName, phoneDigits, phoneKey } from './normalize';
 import type { Card, Contact } from './types';
@@ -25,21 +26,6 @@ export const refTo = (contact: Contact): PersonRef => ({
   name: refName(contact),
   keys: refKeys(contact),
 });
-
-function indexBy(
-  contacts: Iterable<Contact>,
-  keysOf: (contact: Contact) => string[],
-) {
-  const index = new Map<string, Contact[]>();
-  for (const contact of contacts) {
-    for (const key of keysOf(contact)) {
-      const sharing = index.get(key);
-      if (sharing) sharing.push(contact);
-      else index.set(key, [contact]);
-    }
-  }
-  return index;
-}
 
 /** Finds whom a reference means in today's address book, or nobody. */
 export function createPersonFinder(byId: ReadonlyMap<string, Contact>) {

@@ -2,22 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
-import { Avatar, useNameTint } from '../../components/Avatar';
+import { Avatar } from '../../components/Avatar';
 import { BirthdayBadge } from '../../components/BirthdayBadge';
-import {
-  IconButton,
-  panelLook,
-  Stack,
-  Text,
-  Touchable,
-} from '../../components/ui';
+import { TintedPanel } from '../../components/TintedPanel';
+import { IconButton, Stack, Text, Touchable } from '../../components/ui';
 import { displayName } from '../../domain/contact/names';
 import type { Contact } from '../../domain/contact/types';
 import { targetFor } from '../../domain/links/targets';
 import { useFormats } from '../../hooks/useLocale';
 import { useStar } from '../../hooks/useStar';
 import { useRoutes } from '../../navigation/routes';
-import { GUTTER, makeStyles, radius, space, useTheme } from '../../theme';
+import { GUTTER, makeStyles, radius, space } from '../../theme';
 
 export const LIFT_DELAY_MS = 300;
 
@@ -40,17 +35,18 @@ export const FavoriteCard = memo(
     const styles = useStyles();
     const format = useFormats();
     const routes = useRoutes();
-    const { colors, rtl } = useTheme();
     const { choices } = useStar(contact);
-    const { ground } = useNameTint(displayName(contact));
     const name = format.name(contact);
     const target =
       targetFor(contact, 'call', choices) ??
       targetFor(contact, 'email', choices);
-    const wash = `linear-gradient(${rtl ? 200 : 160}deg, ${ground}99, ${colors.surface} 55%)`;
 
     return (
-      <View testID="favorite" style={[styles.card, { backgroundImage: wash }]}>
+      <TintedPanel
+        testID="favorite"
+        name={displayName(contact)}
+        style={styles.card}
+      >
         <Stack row gap={0}>
           <Touchable
             {...HOLD_LIFTS}
@@ -98,18 +94,13 @@ export const FavoriteCard = memo(
           />
         </Stack>
         <ActionBar {...HOLD_LIFTS} card={contact} choices={choices} />
-      </View>
+      </TintedPanel>
     );
   },
 );
 
 const useStyles = makeStyles(theme => ({
-  card: {
-    ...panelLook(theme),
-    gap: GUTTER,
-    padding: GUTTER,
-    borderRadius: radius.xl,
-  },
+  card: { gap: GUTTER, padding: GUTTER },
   person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GUTTER },
   ring: {
     padding: 2,

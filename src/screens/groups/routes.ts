@@ -1,10 +1,14 @@
-import type {} from '../../navigation/routes';
+import { AddMembersScreen } from './AddMembersScreen';
+import { GroupDetailScreen } from './GroupDetailScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     GroupDetail: { groupId: string };
+    AddMembers: { groupId: string };
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const groupScreens = {};
+export const groupScreens = {
+  GroupDetail: GroupDetailScreen,
+  AddMembers: AddMembersScreen,
+};
