@@ -17,10 +17,10 @@ const contacts = [
     'Bob Stone',
     'Cleo Marsh',
     'Dev Rao',
-    'Edda Voss',
+    'Edda Vossberg-Lichtenstein',
     'Femi Obi',
     'Gus Hale',
-    'Hana Sato',
+    '花子 佐藤',
   ].map((name, i) => person(name, { mobile: `+1 202 555 010${i}` })),
 ];
 
