@@ -41,6 +41,11 @@ const notices = new Map<
   string,
   { name: string; licence: string; text: string }
 >();
+notices.set('Inter', {
+  name: 'Inter',
+  licence: 'OFL-1.1',
+  text: read('assets/fonts/OFL.txt'),
+});
 for (const folder of new Set(['ios', 'android'].flatMap(bundledPackages))) {
   const {
     name,
