@@ -1,10 +1,21 @@
-import type {} from '../../../navigation/routes';
+import { AddEmailScreen } from './AddEmailScreen';
+import { CloudBackupsScreen } from './CloudBackupsScreen';
+import { PaywallScreen } from './PaywallScreen';
+import { SignInScreen } from './SignInScreen';
 
 declare module '../../../navigation/routes' {
   interface Routes {
-    CloudBackups: undefined;
+    /** Opens the Paywall for someone who does not subscribe, unless `browsing`. */
+    CloudBackups: { browsing: true } | undefined;
+    SignIn: undefined;
+    AddEmail: undefined;
+    Paywall: undefined;
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const cloudScreens = {};
+export const cloudScreens = {
+  CloudBackups: CloudBackupsScreen,
+  SignIn: SignInScreen,
+  AddEmail: AddEmailScreen,
+  Paywall: PaywallScreen,
+};
