@@ -1,6 +1,6 @@
 import type { Photo } from '../../../src/domain/contact/types';
 
-const PIXELS = 288;
+const PIXELS = 256;
 
 /** Paints SVG paths on a square of 100 by 100. */
 export interface Brush {
