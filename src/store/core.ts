@@ -36,7 +36,7 @@ export function createCore(services: Services) {
     groups: createGroupsRepository(host),
     firstSeen: createFirstSeenRepository(host),
     backups: createBackupState(host),
-    batches: createBatchState(host, services),
+    batches: createBatchState(),
     cleanup: createCleanupState(host),
     cloud: createCloudState(host, services),
   };

@@ -65,14 +65,18 @@ function applyToRawContact(
   draft: Draft<Body>,
   { action, id = '', values = {} }: AndroidOperation,
 ) {
+  const starred = values.starred === '1';
   if (action === 'insert') {
     const containerId = containerIdOf({
       type: values.account_type ?? undefined,
       name: values.account_name ?? undefined,
     });
-    return draft.add(containerId, { version: 1, rows: [] });
+    const newId = draft.add(containerId, { version: 1, rows: [] });
+    if (starred) draft.change(newId, { starred });
+    return newId;
   }
   if (action === 'delete') draft.remove(id);
+  else if (action === 'update') draft.change(id, { starred });
   else if (String(draft.get(id).body.version) !== values.version) {
     throw new Error(`The raw contact ${id} has another version`);
   }

@@ -7,11 +7,19 @@ import type {
 
 export type Access = 'undetermined' | 'granted' | 'limited' | 'denied';
 
-/** A card's photo may be inline, or stored in any record that still exists. */
+/**
+ * A card's photo may be inline, or stored in any record that still exists.
+ * `systemStarred` sets Android's own star; left out, it stays as it is.
+ */
 export type WriteOperation =
-  | { type: 'create'; containerId: string; card: Card }
+  | { type: 'create'; containerId: string; card: Card; systemStarred?: boolean }
   /** Writes only what differs between `record.card`, as it was read, and `card`. */
-  | { type: 'update'; record: ContactRecord; card: Card }
+  | {
+      type: 'update';
+      record: ContactRecord;
+      card: Card;
+      systemStarred?: boolean;
+    }
   | { type: 'delete'; recordId: string };
 
 export interface AddressBook {

@@ -36,11 +36,17 @@ export interface AddressBookSystem {
   openForm(contact: Contact): Promise<void>;
 }
 
+interface PreparedCard {
+  card: Card;
+  /** An empty photo is removed, and an undefined one is left alone. */
+  photo?: string;
+  systemStarred?: boolean;
+}
+
 /** A write that is ready for the phone: its card is fitted and its photo is base64. */
 export type PreparedWrite<NativeRecord> =
-  | { type: 'create'; containerId: string; card: Card; photo?: string }
-  /** An empty photo is removed, and an undefined one is left alone. */
-  | { type: 'update'; current: NativeRecord; card: Card; photo?: string }
+  | ({ type: 'create'; containerId: string } & PreparedCard)
+  | ({ type: 'update'; current: NativeRecord } & PreparedCard)
   | { type: 'delete'; recordId: string };
 
 /** Translates between one phone's shapes and the model. */

@@ -82,16 +82,16 @@ export function createAddressBook({
       const photo = wanted.photo && (await bytesOf(wanted.photo));
       return { ...operation, card: wanted, photo };
     }
-    const { record } = operation;
+    const { record, systemStarred } = operation;
     const [current] = await port.readRecords([record.id]);
     if (!current) throw new Error(`The record ${record.id} is gone`);
     const held = mapping.toRecord(current).card;
     const card = rebaseCard(record.card, wanted, held);
     if (pictureOf(card.photo) === pictureOf(held.photo)) {
-      return { type: 'update', current, card };
+      return { type: 'update', current, card, systemStarred };
     }
     const photo = card.photo ? await bytesOf(card.photo) : '';
-    return { type: 'update', current, card, photo };
+    return { type: 'update', current, card, photo, systemStarred };
   }
 
   return {

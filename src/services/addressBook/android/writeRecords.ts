@@ -37,13 +37,14 @@ function insertRows(rows: Columns[], photo?: string, recordId?: string) {
 /** The first operation is always on the raw contact, and so gives its id. */
 function operationsOf(write: Write): AndroidOperation[] {
   if (write.type === 'delete') return [deleteRecord(write.recordId)];
+  const starred = write.systemStarred ? '1' : '0';
   if (write.type === 'create') {
     const { type = null, name = null } = accountOf(write.containerId);
     return [
       {
         action: 'insert',
         table: 'raw_contacts',
-        values: { account_type: type, account_name: name },
+        values: { account_type: type, account_name: name, starred },
       },
       ...insertRows(rowsOf(write.card), write.photo),
     ];
@@ -53,6 +54,14 @@ function operationsOf(write: Write): AndroidOperation[] {
   const operations: AndroidOperation[] = [
     { action: 'assert', table: 'raw_contacts', id, values: { version } },
   ];
+  if (write.systemStarred === !write.current.starred) {
+    operations.push({
+      action: 'update',
+      table: 'raw_contacts',
+      id,
+      values: { starred },
+    });
+  }
   for (const row of rows) {
     const values = updated.get(row);
     if (values)

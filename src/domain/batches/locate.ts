@@ -1,0 +1,109 @@
+import { pairOff } from '../changes/pairOff';
+import type { ContactRecord, Container } from '../contact/types';
+import {
+  differsFrom,
+  traceOf,
+  type Journal,
+  type JournalStep,
+  type StepOutcome,
+  type Trace,
+} from './journal';
+
+/** Today's records, by the ids that a journal knows them under. */
+export type Located = Map<string, ContactRecord>;
+
+interface Sought extends Trace {
+  /** How it reads if an undo has already put it back. */
+  formerPrint?: string;
+  /** `planned` may never have been made. Neither has been anywhere else since. */
+  fate?: 'deleted' | 'planned';
+}
+
+const prints = ({ print, formerPrint }: Sought) =>
+  formerPrint ? [formerPrint, print] : [print];
+
+// An account may have dropped every number and address of a planned card.
+const likenesses = ({ name, keys, fate }: Sought) =>
+  (keys.length === 0 || fate === 'planned' ? [...keys, ''] : keys).map(
+    key => `${name}\n${key}`,
+  );
+
+const within = (scope: string, keys: string[]) =>
+  keys.map(key => `${scope}\n${key}`);
+
+// An id alone proves nothing: Android numbers its records afresh after a reset.
+const SUREST_FIRST: ((one: Sought) => string[])[] = [
+  one => within(one.id, [one.name, ...one.keys]),
+  one => within(one.containerId, prints(one)),
+  one =>
+    one.fate === 'deleted' ? [] : within(one.containerId, likenesses(one)),
+  one => (one.fate ? [] : prints(one)),
+  one => (one.fate ? [] : likenesses(one)),
+  one => within(one.containerId, likenesses(one)),
+];
+
+/** Where a record can be put back: its own account, or the default if that is gone. */
+export const homeOf = (id: string, containers: readonly Container[]) =>
+  (
+    containers.find(each => each.id === id && !each.readOnly) ??
+    containers.find(each => each.isDefault)
+  )?.id ?? id;
+
+/** Untouched namesakes come first, so that none is taken for a record of the batch. */
+export function soughtIn(journal: Journal, containers: readonly Container[]) {
+  const untouched = new Map(
+    journal.people.flatMap(({ traces }) => traces.map(t => [t.id, t] as const)),
+  );
+  const touched: Sought[] = [];
+  function addWrites({ writes }: JournalStep, fate?: 'planned') {
+    for (const { before, after } of writes) {
+      const formerPrint = before && traceOf(before).print;
+      touched.push({ ...after, formerPrint, fate: before ? undefined : fate });
+    }
+  }
+  for (const step of journal.steps) {
+    for (const record of step.deletes) {
+      const containerId = homeOf(record.containerId, containers);
+      touched.push({ ...traceOf(record), containerId, fate: 'deleted' });
+    }
+    addWrites(step);
+  }
+  for (const step of journal.pending) addWrites(step, 'planned');
+  for (const { id } of touched) untouched.delete(id);
+  return [...untouched.values(), ...touched];
+}
+
+/** Finds each sought record among the candidates, none of them twice. */
+export function* locate(
+  sought: readonly Sought[],
+  candidates: Iterable<ContactRecord>,
+): Generator<void, Located> {
+  const traced = [];
+  for (const record of candidates) {
+    traced.push({ ...traceOf(record), record });
+    yield;
+  }
+  const { pairs } = yield* pairOff(sought, traced, SUREST_FIRST);
+  return new Map(pairs.map(([{ id }, { record }]) => [id, record]));
+}
+
+/** How far an interrupted step got, judged by what is on the phone. */
+export function outcomeOf(step: JournalStep, located: Located): StepOutcome {
+  const deletedIds = step.deletes
+    .map(record => record.id)
+    .filter(id => !located.has(id));
+  const written = step.writes.map(({ before, after }) => {
+    const now = located.get(after.id);
+    if (!now) return null;
+    // The planned print stays, so that an edit since the interruption shows as one.
+    if (!before) return { ...after, id: now.id };
+    const isWritten =
+      deletedIds.length > 0 ||
+      differsFrom(traceOf(before), now) ||
+      before.systemStarred !== now.systemStarred;
+    return isWritten ? after : null;
+  });
+  const done =
+    written.every(Boolean) && deletedIds.length === step.deletes.length;
+  return { written, deletedIds, done };
+}

@@ -1,0 +1,62 @@
+import { hashCard } from '../contact/fingerprint';
+import type { ContactRecord } from '../contact/types';
+import { missingValues } from '../merging/missingValues';
+import { differsFrom, type JournalStep } from './journal';
+import type { Located } from './locate';
+
+/** A record to write as it was: over `now`, or afresh if there is none. */
+export interface PutBack {
+  before: ContactRecord;
+  now?: ContactRecord;
+}
+
+/** What is left to do to undo a step. Once that is done, it comes out empty. */
+export interface UndoStep {
+  name: string;
+  /** These only add to what is on the phone. */
+  restores: PutBack[];
+  reverts: PutBack[];
+  removals: ContactRecord[];
+  /** Records to revert or remove that are no longer as the batch left them. */
+  edited: ContactRecord[];
+  /** One of the records to revert or remove was recognized without its id. */
+  guessed: boolean;
+}
+
+const isAsBefore = (before: ContactRecord, now: ContactRecord) =>
+  hashCard(before.card) === hashCard(now.card) &&
+  before.systemStarred === now.systemStarred;
+
+export function planUndoStep(
+  { name, writes, deletes }: JournalStep,
+  located: Located,
+): UndoStep {
+  const undo: UndoStep = {
+    name,
+    restores: [],
+    reverts: [],
+    removals: [],
+    edited: [],
+    guessed: false,
+  };
+  for (const before of deletes) {
+    const now = located.get(before.id);
+    if (now && missingValues(before.card, now.card).length === 0) continue;
+    const isPartOfIt =
+      now && !now.card.photo && !missingValues(now.card, before.card).length;
+    undo.restores.push({ before, now: isPartOfIt ? now : undefined });
+  }
+  for (const { before, after } of writes) {
+    const now = located.get(after.id);
+    if (!now || now.readOnly) {
+      if (before) undo.restores.push({ before });
+      continue;
+    }
+    if (before && isAsBefore(before, now)) continue;
+    if (before) undo.reverts.push({ before, now });
+    else undo.removals.push(now);
+    if (differsFrom(after, now)) undo.edited.push(now);
+    undo.guessed ||= now.id !== after.id;
+  }
+  return undo;
+}

@@ -1,0 +1,154 @@
+import {
+  formerRecords,
+  type Journal,
+  type JournalStep,
+  type Person,
+} from '../../domain/batches/journal';
+import type { Located } from '../../domain/batches/locate';
+import { valueKey } from '../../domain/contact/fingerprint';
+import { uniteMarks, type Marks } from '../../domain/contact/marks';
+import type { Contact } from '../../domain/contact/types';
+import { mapPaced } from '../../services/pacing';
+import type { Core } from '../../store/core';
+import { readMarks } from '../marks/readMarks';
+import { writeMarks } from '../marks/writeMarks';
+
+/** Collects the marks that some records' contacts are to have, in place of their own. */
+function createAllotment(core: Core, located: Located) {
+  const { byId, contacts } = core.book.getState();
+  // A record's own contact id is out of date once the system has linked it anew.
+  const byRecord = new Map<string, Contact>();
+  for (const contact of contacts) {
+    for (const { id } of contact.records) byRecord.set(id, contact);
+  }
+  const allotted = new Map<Contact, Marks[]>();
+  const covered = new Set<string>();
+
+  function holdersOf(records: readonly { id: string }[]) {
+    return records.flatMap(({ id }) => {
+      const record = located.get(id);
+      const contact = record && byRecord.get(record.id);
+      if (!record || !contact) return [];
+      covered.add(record.id);
+      if (!allotted.has(contact)) allotted.set(contact, []);
+      return contact;
+    });
+  }
+
+  return {
+    /** The first of the records that is on the phone gets the marks, the others none. */
+    give(records: readonly { id: string }[], marks?: Marks) {
+      const [holder] = holdersOf(records);
+      if (marks) allotted.get(holder)?.push(marks);
+    },
+
+    async write(people: readonly Person[]) {
+      const marksOf = await readMarks(core);
+      const changes = await mapPaced(allotted, ([contact, all]) => {
+        const own = marksOf(contact.id);
+        // The system has linked it to someone else's record, whose marks stay.
+        const isShared = contact.records.some(({ id }) => !covered.has(id));
+        const marks = uniteMarks(isShared ? [...all, own] : all);
+        marks.firstSeenAt ??= own.firstSeenAt;
+        return valueKey(marks) === valueKey(own) ? [] : { contact, marks };
+      });
+      const add = changes.flat();
+      const clear = [
+        ...add.map(({ contact }) => contact.id),
+        ...people.map(person => person.contactId).filter(id => !byId.has(id)),
+      ];
+      if (clear.length > 0) await writeMarks(core, { add, clear });
+    },
+  };
+}
+
+const writtenBy = (step: JournalStep) => step.writes.map(({ after }) => after);
+
+const marksAddedBy = (step: JournalStep) =>
+  step.writes.flatMap(write => write.marks ?? []);
+
+/**
+ * Puts everyone's marks where the batch leaves them. That includes namesakes: after
+ * a kill, a deleted card's star may have followed its name to one of them.
+ */
+export async function passMarks(core: Core, journal: Journal, found: Located) {
+  const { give, write } = createAllotment(core, found);
+  const deletedBy = new Map<string, JournalStep>();
+  for (const step of journal.steps) {
+    for (const { id } of step.deletes) deletedBy.set(id, step);
+  }
+  const stepOf = ({ traces }: Person) =>
+    traces.flatMap(({ id }) => deletedBy.get(id) ?? []).at(0);
+
+  // A survivor's own marks go first, since the first one's choices win.
+  for (const person of journal.people) {
+    if (!stepOf(person)) give(person.traces, person.marks);
+  }
+  for (const person of journal.people) {
+    const step = stepOf(person);
+    if (step) give([...writtenBy(step), ...person.traces], person.marks);
+  }
+  for (const step of journal.steps) {
+    for (const { after, marks } of step.writes) give([after], marks);
+  }
+  await write(journal.people);
+}
+
+function beyond(known: Marks, { favorite, groups }: Marks): Marks {
+  return {
+    favorite: known.favorite ? undefined : favorite,
+    groups: groups.filter(({ id, name }) =>
+      known.groups.every(each => each.id !== id && each.name.trim() !== name),
+    ),
+  };
+}
+
+/**
+ * Gives the people of a batch the marks that they had, and any that they got since.
+ * `found` is where its records were before the undo, and `putBack` where they are.
+ */
+export async function returnMarks(
+  core: Core,
+  journal: Journal,
+  found: Located,
+  putBack: Located,
+) {
+  const { give, write } = createAllotment(core, putBack);
+  const marksOf = await readMarks(core);
+  const groupIds = new Set(core.groups.getState().map(group => group.id));
+  const owners = new Map(
+    journal.people.flatMap(p => p.traces.map(({ id }) => [id, p] as const)),
+  );
+  const touched = await mapPaced(journal.steps, step => {
+    const people = [
+      ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
+    ];
+    const records = people.flatMap(person => person.traces);
+    const known = [...people.map(p => p.marks), ...marksAddedBy(step)];
+    const current = [...writtenBy(step), ...records]
+      .flatMap(({ id }) => found.get(id) ?? [])
+      .map(record => marksOf(record.contactId));
+    give(writtenBy(step));
+    for (const { traces, marks } of people) {
+      // A group that was deleted since stays deleted.
+      const groups = marks.groups.filter(({ id = '' }) => groupIds.has(id));
+      give(traces, { ...marks, groups });
+    }
+    give(records, beyond(uniteMarks(known), uniteMarks(current)));
+    return people;
+  });
+  await write(touched.flat());
+  await removeGroupsMadeBy(core, journal);
+}
+
+function removeGroupsMadeBy(core: Core, { steps, groupIds }: Journal) {
+  const named = steps.flatMap(marksAddedBy).flatMap(marks => marks.groups);
+  const names = new Set(named.map(group => group.name.trim()));
+  return core.groups.update(groups => {
+    const kept = groups.filter(
+      ({ id, name, members }) =>
+        members.length > 0 || groupIds.includes(id) || !names.has(name),
+    );
+    return kept.length < groups.length ? kept : groups;
+  });
+}

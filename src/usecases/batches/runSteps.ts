@@ -1,0 +1,98 @@
+import {
+  admitStep,
+  judgeStep,
+  recordsOf,
+  stepName,
+} from '../../domain/batches/checks';
+import {
+  formerRecords,
+  traceOf,
+  type JournalStep,
+} from '../../domain/batches/journal';
+import type { Exception, Step } from '../../domain/batches/plan';
+import { Problem } from '../../domain/problem';
+import type { OpenJournal } from '../../repositories/journalFolder';
+import type { Core } from '../../store/core';
+import { readMarks } from '../marks/readMarks';
+import { indexBook } from './findRecords';
+import {
+  deleteRecords,
+  readById,
+  requireLeaveToDelete,
+  writeCards,
+  type CardOperation,
+} from './writeCards';
+
+function operationsOf({ writes, deletes }: Step): CardOperation[] {
+  const inheritsStar = deletes.some(record => record.systemStarred);
+  return writes.map(write =>
+    inheritsStar ? { ...write, systemStarred: true } : write,
+  );
+}
+
+/** Gives the function that runs some steps as one: check, journal, write, read back, delete. */
+export async function createStepRunner(core: Core, open: OpenJournal) {
+  const { addressBook } = core.services;
+  const newlyInvolved = await indexBook(core);
+  const marksOf = await readMarks(core);
+  let plannedCount = 0;
+
+  const journalStep = (step: Step): JournalStep => ({
+    name: stepName(step),
+    deletes: [...step.deletes],
+    writes: step.writes.map(write => {
+      const { marks } = write;
+      const card = addressBook.fit(write.card);
+      if (write.type === 'update') {
+        const before = write.record;
+        return { before, after: traceOf({ ...before, card }), marks };
+      }
+      const id = `planned ${plannedCount++}`;
+      return { after: traceOf({ ...write, id, card }), marks };
+    }),
+  });
+
+  async function journalIntent(steps: JournalStep[]) {
+    const former = steps.flatMap(formerRecords);
+    const people = newlyInvolved([
+      ...former.map(traceOf),
+      ...steps.flatMap(({ writes }) => writes.map(write => write.after)),
+    ]).map(({ id, records }) => ({
+      contactId: id,
+      marks: marksOf(id),
+      traces: records.map(traceOf),
+    }));
+    open.add({ type: 'intent', people, steps });
+    await open.save();
+    for (const { id, card } of former) {
+      if (!card.photo) continue;
+      const photo = await addressBook.readPhoto(id);
+      if (!photo) throw new Problem('shortRead');
+      await open.savePhoto(id, photo);
+    }
+  }
+
+  return async (planned: readonly Step[]): Promise<Exception[]> => {
+    const ids = planned.flatMap(recordsOf).map(record => record.id);
+    const today = await readById(core, ids);
+    const admissions = planned.map(step => admitStep(step, today));
+    const steps = admissions.flatMap(each => each.admitted ?? []);
+    const refusals = admissions.flatMap(each => each.exception ?? []);
+    if (steps.length === 0) return refusals;
+    if (steps.some(step => step.deletes.length > 0)) {
+      await requireLeaveToDelete(core);
+    }
+
+    await journalIntent(steps.map(journalStep));
+    const readBack = await writeCards(core, steps.flatMap(operationsOf));
+    const verdicts = steps.map(step =>
+      judgeStep(step, readBack.splice(0, step.writes.length)),
+    );
+    await deleteRecords(
+      core,
+      verdicts.flatMap(verdict => verdict.doomedIds),
+    );
+    open.add({ type: 'outcome', steps: verdicts.map(each => each.outcome) });
+    return [...refusals, ...verdicts.flatMap(verdict => verdict.exceptions)];
+  };
+}
