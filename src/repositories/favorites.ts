@@ -4,7 +4,7 @@ import { personRefSchema } from './personRefSchema';
 import { createStoredRecord, type RecordHost } from './storedRecord';
 
 export const starSchema = z.object({
-  order: z.number().int(),
+  order: z.number(),
   choices: z.partialRecord(z.enum(CONTACT_ACTIONS), z.string()).optional(),
 });
 
