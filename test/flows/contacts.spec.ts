@@ -117,6 +117,25 @@ test('filters combine with each other and with search', async ({
   await expectListed(phone, ['Ana', 'Bob', 'Di', 'Ed']);
 });
 
+test('a filter’s result is saved as a group', async ({ phone, page }) => {
+  await phone.open({
+    contacts: [
+      person('Ana Ruiz', { company: 'Acme' }),
+      person('Bob Hale', { company: 'Acme' }),
+      person('Cy Young'),
+    ],
+  });
+  await choose(phone, 'Company', /Acme/);
+  await phone.tap('Save as group');
+  await phone.tap('Create', await phone.dialog());
+  await expect(page.getByRole('heading', { name: 'Acme' })).toBeVisible();
+  expect(
+    await phone.run(({ app }) => app.core.groups.getState()),
+  ).toMatchObject([
+    { name: 'Acme', members: [{ name: 'ana ruiz' }, { name: 'bob hale' }] },
+  ]);
+});
+
 test('contacts that were there at install were not created today', async ({
   phone,
 }) => {
@@ -180,7 +199,12 @@ test('dragging the index jumps to a letter, by family name if so chosen', async 
     page.getByRole('heading', { name: 'S', exact: true }).last(),
   ).toBeInViewport();
 
-  await page.getByRole('searchbox').fill('ale');
+  await page.getByText('No Sale').click();
+  await phone.tap('Back');
+  await expect(page.getByText('Mo Sale')).toBeInViewport();
+
+  await page.getByRole('searchbox').pressSequentially('ale', { delay: 200 });
+  await expect(page.getByRole('searchbox')).toHaveValue('ale');
   await expect(page.getByText('Ao Aale')).toBeInViewport();
 });
 

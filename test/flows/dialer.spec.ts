@@ -37,6 +37,7 @@ test('a favorite comes first, and its button calls the number that matched', asy
     ],
   });
   await dial(phone, '262');
+  await expect(page.getByTestId('mark').getByText('262')).toBeVisible();
   const top = async (name: string) =>
     (await page.getByRole('button', { name }).boundingBox()).y;
   expect(await top('Call Bob')).toBeGreaterThan(await top('Call Zed'));

@@ -1,4 +1,5 @@
 import { dial } from '../support/dial';
+import { person } from '../support/people';
 import { scene } from '../support/scene';
 
 scene('dialer', async (phone, capture) => {
@@ -11,8 +12,13 @@ scene('dialer', async (phone, capture) => {
   await capture('dialer-unknown-number');
 });
 
-scene('dialer without favorites', async (phone, capture) => {
-  await phone.open({ contacts: [] });
+scene('dialer with favorites', async (phone, capture) => {
+  await phone.open({
+    contacts: [
+      person('Ana Ruiz', { mobile: '+34 600 111 222', star: 0 }),
+      person('Bob Hale', { mobile: '(415) 555-0100', star: 1 }),
+    ],
+  });
   await phone.tab('Dialer');
-  await capture('dialer-empty');
+  await capture('dialer-favorites');
 });

@@ -24,7 +24,7 @@ import {
 import { initialsOf, wordsOf, type Reading } from '../search/spelling';
 import { keysFor } from './layouts';
 
-export interface KeypadIndex {
+interface KeypadIndex {
   /** Positions, best first, with those in `favorites` ahead of the rest. */
   find(dialled: string, favorites?: readonly number[]): number[];
   /** Where a found card matches. Call it for the rows on screen only. */

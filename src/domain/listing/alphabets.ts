@@ -18,7 +18,7 @@ const SCRIPTS = {
   han: /[\u3400-\u9fff]/,
 };
 
-export type Script = keyof typeof SCRIPTS;
+type Script = keyof typeof SCRIPTS;
 
 const OWN_SCRIPTS: Record<string, Script[] | undefined> = {
   ru: ['cyrillic'],

@@ -9,7 +9,7 @@ export interface SortOrder {
   sortBy: 'givenName' | 'familyName';
 }
 
-export interface Section {
+interface Section {
   letter: string;
   /** The position of its first card. */
   start: number;

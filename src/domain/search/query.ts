@@ -1,11 +1,10 @@
 import { phoneKey } from '../contact/normalize';
-import { fold, wordsOf } from './spelling';
+import { fold, isUnspaced, wordsOf } from './spelling';
 
 const WORD_BREAKS = /[\s,;、，،]+/;
 // One or two letters are inside too many words to mean anything, but one kana
 // or Han character is a syllable, and those scripts leave no gaps.
 const FEWEST_LETTERS_INSIDE = 3;
-const UNSPACED_SCRIPT = /[\u2600-\udfff]/;
 const DIGITS = /^\d+$/;
 
 /** One typed word, folded. */
@@ -31,9 +30,6 @@ export function parseQuery(query: string): Needle[] {
     .filter(Boolean);
   const joined = words.join('');
   return (DIGITS.test(joined) ? [joined] : words).map(word =>
-    needleFor(
-      word,
-      word.length >= FEWEST_LETTERS_INSIDE || UNSPACED_SCRIPT.test(word),
-    ),
+    needleFor(word, word.length >= FEWEST_LETTERS_INSIDE || isUnspaced(word)),
   );
 }

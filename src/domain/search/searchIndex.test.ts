@@ -80,6 +80,7 @@ test.each([
 test.each([
   ['every word must match', 'ana lopez'],
   ['two letters inside a word mean nothing', 'ui'],
+  ['the end of one name and the start of the next are no word', 'nar'],
   ['a word does not run from one field into the next', 'ruizacme'],
   ['digits do not run from one number into the next', '2255'],
   ['one letter does not match the domain of an address', 'm'],
@@ -140,9 +141,9 @@ test('results equal a plain scan, whatever was typed before', () => {
   const names = fc.array(fc.tuple(word, word), { maxLength: 30 });
   const queries = fc.array(fc.array(word, { minLength: 1, maxLength: 2 }));
   const holds = ([given, family], typed) =>
-    typed.length >= 3
-      ? (given + family).includes(typed)
-      : (given + family).startsWith(typed) || family.startsWith(typed);
+    (given + family).startsWith(typed) ||
+    family.startsWith(typed) ||
+    (typed.length >= 3 && `${given} ${family}`.includes(typed));
   return fc.assert(
     fc.asyncProperty(names, queries, async (book, typedInTurn) => {
       const index = await indexOf(book.map(name => person(...name)));

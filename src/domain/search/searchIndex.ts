@@ -14,9 +14,9 @@ import { derivePerCard } from './perCard';
 import { chineseReading, type Pinyin } from './pinyin';
 import { parseQuery } from './query';
 import type { Match } from './ranges';
-import { fold, initialsOf, wordsOf } from './spelling';
+import { fold, initialsOf, isUnspaced, wordsOf } from './spelling';
 
-export interface SearchIndex {
+interface SearchIndex {
   /** Positions, best first. A query without letters or digits finds everyone. */
   find(query: string): number[];
   /** Where a found card matches. Call it for the rows on screen only. */
@@ -28,7 +28,7 @@ const knownEntries = new WeakMap<Card, Entry>();
 function addText(entry: Entry, text: string, cost: number, laterCost = cost) {
   const words = wordsOf({ text }, fold);
   addRunOnTerms(entry, words, cost, laterCost);
-  entry.inside += words.join('') + ' ';
+  entry.inside += words.join(isUnspaced(text) ? '' : ' ') + ' ';
   return words;
 }
 

@@ -58,6 +58,9 @@ export const fold = remembering(char => {
   return bare && (letters.join('').replace(SEPARATORS, '') || GAP);
 });
 
+/** It holds Han, kana, Hangul or emoji, which are written without gaps. */
+export const isUnspaced = (text: string) => /[\u2600-\udfff]/.test(text);
+
 const isHanOrHangul = (code: number) => code >= 0x3400 && code <= 0xd7a3;
 
 /** A text, and how each of its UTF-16 units is read where that is not as written. */
