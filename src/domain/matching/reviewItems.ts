@@ -1,7 +1,8 @@
 import { hashText } from '../contact/fingerprint';
 import { nameKey } from '../contact/normalize';
-import type { Contact } from '../contact/types';
-import { addTo, indexBy, pairsOf, some } from './collections';
+import type { Contact, Container } from '../contact/types';
+import { cautionsAbout } from './cautions';
+import { addTo, indexBy, pairsOf } from './collections';
 import type { KeptApart } from './differentPeople';
 import { dividePeople } from './dividePeople';
 import { doubtsAbout } from './doubts';
@@ -62,23 +63,10 @@ function* doubtfulGroups(
   return groups;
 }
 
-function spansWorkAccount(
-  contacts: readonly Contact[],
-  workAccounts: ReadonlySet<string>,
-) {
-  const accounts = new Set<string>();
-  for (const { records } of contacts) {
-    for (const record of records) {
-      if (!record.readOnly) accounts.add(record.containerId);
-    }
-  }
-  return accounts.size > 1 && some(accounts, id => workAccounts.has(id));
-}
-
 /** An item for each person with several cards, then those for people who may be one. */
 export function* reviewItemsOf(
   set: DuplicateSet,
-  workAccounts: ReadonlySet<string>,
+  containers: readonly Container[],
   keptApart: KeptApart,
 ): Steps<ReviewItem[]> {
   const division = dividePeople(set.contacts, keptApart);
@@ -100,7 +88,6 @@ export function* reviewItemsOf(
     const doubts = new Set<Doubt>(
       pairsOf(group).flatMap(([a, b]) => doubtsAbout(a, b, shared)),
     );
-    if (spansWorkAccount(contacts, workAccounts)) doubts.add('workAccount');
     items.push({
       id: hashText([...contactIds].sort().join('\n')),
       setId: set.id,
@@ -108,7 +95,7 @@ export function* reviewItemsOf(
       people: sides.map(cards => cards.map(card => card.id)),
       rules: RULES.filter(rule => evidence.some(found => found.rule === rule)),
       evidence,
-      doubts: [...doubts],
+      doubts: [...doubts].concat(cautionsAbout(contacts, containers)),
     });
   }
 

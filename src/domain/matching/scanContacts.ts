@@ -38,16 +38,13 @@ export function* scanContacts(
   const sets = yield* stretch(0, 30, findDuplicateSets(writable));
 
   const keptApart = keepApart(differentPairs);
-  const workAccounts = new Set(
-    containers.filter(({ type }) => type === 'exchange').map(({ id }) => id),
-  );
   const cardCount = sets.reduce((sum, set) => sum + set.contacts.length, 0);
   const items: ReviewItem[][] = [];
   let percent = 30;
   for (const set of sets) {
     const from = percent;
     percent = Math.min(100, from + (70 * set.contacts.length) / cardCount);
-    const review = reviewItemsOf(set, workAccounts, keptApart);
+    const review = reviewItemsOf(set, containers, keptApart);
     items.push(yield* stretch(from, percent, review));
   }
 

@@ -30,7 +30,13 @@ export type Doubt =
   /** Only a part of a name in common, such as "Mike". */
   | 'partialNameOnly'
   | 'fitsSeveralPeople'
-  | 'workAccount';
+  | 'workAccount'
+  /** A contact has room for one photo. */
+  | 'differentPhotos'
+  /** A SIM cannot hold the merged card, so it would move to an account. */
+  | 'simOnly'
+  /** The cards differ in values that only a note could keep, and none can be written. */
+  | 'needsNote';
 
 export interface MarkedName {
   contactId: string;

@@ -6,13 +6,17 @@ const countValues = (card: Card) =>
   SINGLE_FIELDS.filter(field => card[field] !== undefined).length +
   LIST_FIELDS.reduce((count, field) => count + card[field].length, 0);
 
-/** The accounts that could hold a merged card. A SIM keeps only a name and a number. */
+/** A SIM keeps only a name and a number. */
+export const holdsWholeCards = ({ readOnly, isSim }: Container) =>
+  !readOnly && !isSim;
+
 const homesOf = ({ records }: Contact, containers: readonly Container[]) =>
   containers.filter(
-    ({ id, readOnly, isSim }) =>
-      !readOnly &&
-      !isSim &&
-      records.some(record => !record.readOnly && record.containerId === id),
+    account =>
+      holdsWholeCards(account) &&
+      records.some(
+        record => !record.readOnly && record.containerId === account.id,
+      ),
   );
 
 export const canBePrimary = (

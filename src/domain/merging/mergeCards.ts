@@ -105,7 +105,7 @@ function mergeLists({ cards, card, sources, lose }: Draft) {
   }
 }
 
-const photoKey = (photo?: Photo) =>
+export const photoKey = (photo?: Photo) =>
   photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
 
 /** One card with every value of these. What has no field left goes into the note. */

@@ -1,0 +1,167 @@
+import type { SeedContact } from '../../dev/standins/seed';
+import { expect, test } from '../support/fixtures';
+import { person } from '../support/people';
+import type { PhoneDriver } from '../support/phoneDriver';
+
+const ANAS = [
+  person('Ana Ruiz', { mobile: '+34 600 111 222' }),
+  person('A Ruiz', { mobile: '600111222' }),
+];
+const THREE_SETS = [
+  ...ANAS,
+  ...['John Smith', 'Jon Smith'].map(name =>
+    person(name, { mobile: '555 010 0123' }),
+  ),
+  ...['Tom Berg', 'Tom Berg'].map(name =>
+    person(name, { email: 'tom@example.com' }),
+  ),
+];
+const ROMANS = ['Mark Roman', 'Mary Roman'].map(name =>
+  person(name, { mobile: '555 010 0999' }),
+);
+
+async function openCleanup(phone: PhoneDriver, contacts: SeedContact[]) {
+  await phone.open({ contacts });
+  await phone.tab('Tools');
+  await phone.tap('Cleanup');
+}
+
+const sees = ({ page }: PhoneDriver, text: string | RegExp) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const confirm = async (phone: PhoneDriver, label: string) =>
+  phone.tap(label, await phone.dialog());
+const backupKinds = (phone: PhoneDriver) =>
+  phone.run(({ app }) =>
+    app.core.backups.catalog.getState().map(({ kind }) => kind),
+  );
+
+test('acceptance 2: merge by phone', async ({ phone }) => {
+  await openCleanup(phone, ANAS);
+  await phone.tap('1 Same phone');
+  await phone.tap('Ana Ruiz');
+  await sees(phone, 'From card 1 · iCloud');
+  await phone.tap('Merge');
+  await sees(phone, 'Nothing to tidy here');
+  expect(await phone.contacts()).toMatchObject([
+    { givenName: 'Ana', phones: [{ number: '+34 600 111 222' }] },
+  ]);
+  expect(await backupKinds(phone)).toEqual(['auto']);
+});
+
+test('acceptance 3: merge all, then undo', async ({ phone, page }) => {
+  await openCleanup(phone, THREE_SETS);
+  const before = await phone.names();
+  await phone.tap('Merge all');
+  await sees(phone, '6 contacts become 3');
+  await expect(page.getByText('Merge every set')).toHaveCount(0);
+  await confirm(phone, 'Merge 3 sets');
+  await sees(phone, '3 sets merged');
+  await phone.tap('Scan again');
+  await sees(phone, 'Your contacts are all tidy');
+  await expect(page.getByRole('button', { name: /^0 / })).toHaveCount(6);
+  expect(await phone.names()).toEqual(['Ana Ruiz', 'John Smith', 'Tom Berg']);
+
+  await phone.tap('Undo');
+  await sees(phone, '3 sets of possible duplicates');
+  expect(await phone.names()).toEqual(before);
+});
+
+test('acceptance 4: remove contacts without phone or email', async ({
+  phone,
+  page,
+}) => {
+  await openCleanup(phone, [
+    person('Only Name'),
+    person('Door Code', { note: '4711' }),
+    ANAS[0],
+  ]);
+  await phone.tap('2 No phone and no email');
+  await expect(
+    page.getByRole('checkbox', { name: 'Door Code Note' }),
+  ).not.toBeChecked();
+  await phone.tap('Delete selected');
+  await sees(phone, 'Delete 1 contact?');
+  await confirm(phone, 'Delete');
+  await sees(phone, '0 selected');
+  expect(await phone.names()).toEqual(['Ana Ruiz', 'Door Code']);
+});
+
+test('doubtful sets merge only under the second button', async ({ phone }) => {
+  await openCleanup(phone, [...ANAS, ...ROMANS]);
+  await phone.tap('Merge all');
+  await sees(phone, 'Mark Roman · Mary Roman');
+  await confirm(phone, 'Merge 1 clear set');
+  await sees(phone, '1 set of possible duplicates');
+  expect(await phone.names()).toEqual(['Ana Ruiz', 'Mark Roman', 'Mary Roman']);
+
+  await phone.tap('Merge all');
+  await confirm(phone, 'Merge every set');
+  await sees(phone, 'This can join different people');
+  await phone.tap('Merge 1 set');
+  await expect.poll(phone.names).toEqual(['Ana Ruiz', 'Mark Roman']);
+});
+
+test('a review goes from set to set behind one backup', async ({
+  phone,
+  page,
+}) => {
+  await openCleanup(phone, [
+    ...THREE_SETS,
+    person('Ana', { mobile: '600111222' }),
+  ]);
+  await phone.tap('2 Same phone');
+  await phone.tap('Ana Ruiz');
+  await phone.tap('Leave out card 3');
+  await phone.tap('Merge');
+  await sees(phone, 'Set 2 of 2');
+  await page.getByRole('radio', { name: /^Jon Smith/ }).click();
+  await sees(phone, 'Other name: John Smith');
+  await phone.tap('Merge');
+  await sees(phone, '1 set. Tap it');
+  expect(await phone.names()).toEqual([
+    'Ana',
+    'Ana Ruiz',
+    'Jon Smith',
+    'Tom Berg',
+    'Tom Berg',
+  ]);
+  expect(await backupKinds(phone)).toEqual(['auto']);
+});
+
+test('different people are remembered until that is reversed in Settings', async ({
+  phone,
+  page,
+}) => {
+  await openCleanup(phone, ROMANS);
+  await phone.tap('1 Similar names');
+  await expect(page.getByTestId('mark')).toHaveText(['k', 'y', '555 010 0999']);
+  await phone.tap('Mark Roman');
+  await phone.tap('Different people');
+  await sees(phone, 'Nothing to tidy here');
+
+  await phone.restart();
+  await phone.tab('Tools');
+  const tile = page.getByRole('button', { name: /Possible duplicates/ });
+  await expect(tile).toHaveAccessibleName(/^0/);
+  await phone.tap('Settings');
+  await phone.tap('Different people');
+  await phone.tap('Stop keeping apart: Mark Roman · Mary Roman');
+  await sees(phone, 'Nobody is kept apart yet');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await expect(tile).toHaveAccessibleName(/^1/);
+});
+
+test('a failed write says how far it got, and offers to restore', async ({
+  phone,
+}) => {
+  await openCleanup(phone, THREE_SETS);
+  const before = await phone.names();
+  await phone.run(({ phone }) => phone.contacts.failWrite(4));
+  await phone.tap('Merge all');
+  await confirm(phone, 'Merge 3 sets');
+  await sees(phone, '1 of 3 done');
+  expect(await phone.names()).toHaveLength(5);
+  await phone.tap('Restore');
+  await expect.poll(phone.names).toEqual(before);
+});
