@@ -18,9 +18,9 @@ const MOST_PEOPLE_AN_ITEM = 6;
 const ITEMS_PER_STEP = 8;
 
 /** Like names sit together, and each run starts with the last of the one before. */
-function shortRuns(people: Member[]): Member[][] {
-  if (people.length <= MOST_PEOPLE_AN_ITEM) return [people];
-  const byName = indexBy(people, ({ cards }) => [nameKey(cards[0])]);
+function* shortRuns(people: Member[]): Steps<Member[][]> {
+  const byName = new Map<string, Member[]>();
+  yield* visit(people, one => addTo(byName, nameKey(one.cards[0]), one));
   const sorted = [...byName.keys()]
     .sort()
     .flatMap(key => byName.get(key) ?? []);
@@ -50,16 +50,25 @@ function* doubtfulGroups(
     group.forEach(person => addTo(groupsWith, person, group));
   }
 
+  function addRun(run: Member[]) {
+    const pairs = pairsOf(run);
+    const open = pairs.filter(([a, b]) => !keptApart(a.cards, b.cards));
+    if (open.length === pairs.length) add(run);
+    else open.forEach(add);
+  }
+
+  const crowds: Member[][] = [];
   yield* visit(links, holders => {
-    const linked = new Set(holders.flatMap(card => owners.get(card) ?? []));
-    if (linked.size < 2) return;
-    for (const run of shortRuns([...linked])) {
-      const pairs = pairsOf(run);
-      const open = pairs.filter(([a, b]) => !keptApart(a.cards, b.cards));
-      if (open.length === pairs.length) add(run);
-      else open.forEach(add);
-    }
+    const linked = [
+      ...new Set(holders.flatMap(card => owners.get(card) ?? [])),
+    ];
+    if (linked.length > MOST_PEOPLE_AN_ITEM) crowds.push(linked);
+    else if (linked.length > 1) addRun(linked);
   });
+  for (const crowd of crowds) {
+    const runs = yield* stretch(100, 100, shortRuns(crowd));
+    yield* stretch(100, 100, visit(runs, addRun));
+  }
   return groups;
 }
 

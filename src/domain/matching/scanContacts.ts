@@ -1,8 +1,9 @@
+import { canDelete } from '../batches/planDelete';
 import type { Card, Contact, Container } from '../contact/types';
 import { keepApart } from './differentPeople';
 import { findDuplicateSets } from './duplicateSets';
 import { reviewItemsOf } from './reviewItems';
-import { stretch, type Steps } from './steps';
+import { stretch, visit, type Steps } from './steps';
 import type { DifferentPair, ReviewItem } from './types';
 
 export interface Scan {
@@ -24,33 +25,33 @@ const hasNoPhoneOrEmail = ({ phones, emails }: Card) =>
   phones.every(phone => isBlank(phone.number)) &&
   emails.every(email => isBlank(email.address));
 
-/** A messenger's own contacts are neither duplicates to merge nor ours to delete. */
-const isWritable = (contact: Contact) =>
-  contact.records.some(record => !record.readOnly);
-
 /** All that Cleanup shows. */
 export function* scanContacts(
   contacts: readonly Contact[],
   containers: readonly Container[],
   differentPairs: readonly DifferentPair[],
 ): Steps<Scan> {
-  const writable = contacts.filter(isWritable);
-  const sets = yield* stretch(0, 30, findDuplicateSets(writable));
+  const scan: Scan = { items: [], noName: [], noPhoneOrEmail: [] };
+  const writable: Contact[] = [];
+  function sort(contact: Contact) {
+    // A messenger's own contacts are neither duplicates to merge nor ours to delete.
+    if (!canDelete(contact)) return;
+    writable.push(contact);
+    if (hasNoName(contact)) scan.noName.push(contact.id);
+    if (hasNoPhoneOrEmail(contact)) scan.noPhoneOrEmail.push(contact.id);
+  }
+  yield* stretch(0, 2, visit(contacts, sort));
+  const sets = yield* stretch(2, 30, findDuplicateSets(writable));
 
   const keptApart = keepApart(differentPairs);
   const cardCount = sets.reduce((sum, set) => sum + set.contacts.length, 0);
-  const items: ReviewItem[][] = [];
   let percent = 30;
   for (const set of sets) {
     const from = percent;
     percent = Math.min(100, from + (70 * set.contacts.length) / cardCount);
     const review = reviewItemsOf(set, containers, keptApart);
-    items.push(yield* stretch(from, percent, review));
+    const items = yield* stretch(from, percent, review);
+    items.forEach(item => scan.items.push(item));
   }
-
-  return {
-    items: items.flat(),
-    noName: writable.filter(hasNoName).map(({ id }) => id),
-    noPhoneOrEmail: writable.filter(hasNoPhoneOrEmail).map(({ id }) => id),
-  };
+  return scan;
 }
