@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { isProblem } from '../domain/problem';
 import type { Progress } from '../services/pacing';
+import { refreshBook } from '../sync/watchBook';
 import { isSameInput, scanBook } from '../usecases/cleanup/scanBook';
 import { useCore } from './useCore';
 
@@ -39,7 +40,8 @@ export function useScan() {
     scanBook(core, { signal: job.signal, onProgress }).then(
       () => setProgress(undefined),
       error => {
-        if (isProblem(error, 'cancelled')) return;
+        if (isProblem(error, 'cancelled') || isProblem(error, 'shortRead'))
+          return;
         // Thrown while rendering, it reaches the screen's error boundary.
         setProgress(() => {
           throw error;
@@ -49,6 +51,11 @@ export function useScan() {
     return () => job.abort();
   }, [book, core, decisions, isDue]);
 
+  function scanAgain() {
+    core.cleanup.scan.setState({ findings: undefined });
+    refreshBook(core);
+  }
+
   const isScanning = !current && book.status !== 'failed';
-  return { last, current, isScanning, progress };
+  return { last, current, isScanning, progress, scanAgain };
 }

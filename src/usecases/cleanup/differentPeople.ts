@@ -55,9 +55,16 @@ async function updateCards(
   );
 }
 
-/** Brings the decisions up to date with edits and new ids. A full phone keeps the old ones. */
-export const followDecisions = (core: Core) =>
-  updateCards(core, refreshed).catch(core.cleanup.differentPeople.load);
+/**
+ * Brings the decisions up to date with edits and new ids. They stay as they are on
+ * a full phone, and after a partial read, where a look-alike could pass for a hidden card.
+ */
+export function followDecisions(core: Core) {
+  const { load } = core.cleanup.differentPeople;
+  const { status, access } = core.book.getState();
+  const isWholeBook = status === 'ready' && access === 'granted';
+  return isWholeBook ? updateCards(core, refreshed).catch(load) : load();
+}
 
 /** Whoever differs from a card also differs from the contact that it is merged into. */
 export function passOnDecisions(core: Core, merges: readonly MergePlan[]) {

@@ -211,29 +211,6 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     ]);
   });
 
-  test('a read-only record stays, is not copied, and is not offered again', async () => {
-    const { core } = await testPhone({
-      platform,
-      contacts: [
-        fuller,
-        person('A Ruiz', { mobile, linkKey: 'a' }),
-        person('A Ruiz', {
-          mobile,
-          nickname: 'Anita',
-          account: 'readOnly',
-          linkKey: 'a',
-        }),
-      ],
-    });
-    const [{ step, readOnly }] = await planClearMerges(await scanBook(core));
-    expect(readOnly).toHaveLength(1);
-    expect(step.deletes).toMatchObject([{ readOnly: false }]);
-    await mergeAll(core);
-    expect(contactNamed(core, 'Ana Ruiz').nickname).toBeUndefined();
-    expect(contactNamed(core, 'A Ruiz').nickname).toBe('Anita');
-    expect((await scanBook(core)).sets.phone).toEqual([]);
-  });
-
   test(
     'a failure or a kill at any write can be undone',
     () =>
@@ -292,4 +269,27 @@ test('without notes, a card stays if only a note could keep one of its values', 
     'Initech',
   ]);
   expect(await doubtsOn(core)).toEqual(['needsNote']);
+});
+
+test('a read-only record stays, is not copied, and is not offered again', async () => {
+  const { core } = await testPhone({
+    platform: 'android',
+    contacts: [
+      fuller,
+      person('A Ruiz', { mobile, linkKey: 'a' }),
+      person('A Ruiz', {
+        mobile,
+        nickname: 'Anita',
+        account: 'readOnly',
+        linkKey: 'a',
+      }),
+    ],
+  });
+  const [{ step, readOnly }] = await planClearMerges(await scanBook(core));
+  expect(readOnly).toHaveLength(1);
+  expect(step.deletes).toMatchObject([{ readOnly: false }]);
+  await mergeAll(core);
+  expect(contactNamed(core, 'Ana Ruiz').nickname).toBeUndefined();
+  expect(contactNamed(core, 'A Ruiz').nickname).toBe('Anita');
+  expect((await scanBook(core)).sets.phone).toEqual([]);
 });

@@ -68,9 +68,9 @@ function* scanSteps({ book, decisions }: ScanInput) {
 export const scanBook = (core: Core, job: JobOptions = {}): Promise<Findings> =>
   core.cleanup.scanLock.runExclusive(async () => {
     const { scan } = core.cleanup;
-    if (core.book.getState().status !== 'ready') throw new Problem('shortRead');
     const decisions = await followDecisions(core);
     const input = { book: core.book.getState(), decisions };
+    if (input.book.status !== 'ready') throw new Problem('shortRead');
     const { findings: last, unfinished } = scan.getState();
     if (last && isSameInput(last, input)) return last;
 

@@ -9,11 +9,9 @@ import {
   type IconName,
 } from '../../../components/ui';
 import { RULES } from '../../../domain/matching/types';
-import { useCore } from '../../../hooks/useCore';
 import { useScan } from '../../../hooks/useScan';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { RemovalList } from '../../../store/cleanupState';
-import { refreshBook } from '../../../sync/watchBook';
 import { RULE_ICONS } from './Reasons';
 import { ScanStatus } from './ScanStatus';
 
@@ -24,14 +22,7 @@ const REMOVALS: [RemovalList, IconName][] = [
 
 export function CleanupScreen({ navigation }: ScreenProps<'Cleanup'>) {
   const { t } = useTranslation();
-  const core = useCore();
-  const { current, isScanning, progress } = useScan();
-
-  function scanAgain() {
-    core.cleanup.scan.setState({ findings: undefined });
-    refreshBook(core);
-  }
-
+  const { current, isScanning, progress, scanAgain } = useScan();
   return (
     <Screen
       scroll

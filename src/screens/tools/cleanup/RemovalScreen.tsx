@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ContactChecklist } from '../../../components/ContactChecklist';
 import { Button, Notice, Screen, Text } from '../../../components/ui';
 import { planDelete } from '../../../domain/batches/planDelete';
+import { collapseSpaces } from '../../../domain/contact/normalize';
 import type { Contact } from '../../../domain/contact/types';
 import { otherFields } from '../../../domain/matching/otherFields';
 import { useBatch } from '../../../hooks/useBatch';
@@ -13,6 +14,7 @@ import { useAsk } from '../../../hooks/useFeedback';
 import { useFormats } from '../../../hooks/useLocale';
 import { useScan } from '../../../hooks/useScan';
 import { useSelection } from '../../../hooks/useSelection';
+import { describeField, type FieldValue } from '../../../i18n/describeField';
 import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import { NothingFound } from './NothingFound';
@@ -21,9 +23,10 @@ import { listed, listNames } from './wording';
 const NAMES_IN_SUMMARY = 6;
 const NOBODY: Contact[] = [];
 
-/** Names all that a contact has besides what its row calls it. */
+/** Tells all that a contact has besides what its row calls it. */
 function useExtras() {
   const { t } = useTranslation();
+  const format = useFormats();
   const core = useCore();
   const favorites = useStore(core.favorites);
   const groups = useStore(core.groups);
@@ -32,12 +35,21 @@ function useExtras() {
     const grouped = new Set(
       groups.flatMap(group => group.members.map(one => one.contactId)),
     );
+    function inWords({ field, text, ltr }: FieldValue) {
+      const name = t(`fields.${field}`);
+      const value = ltr
+        ? format.ltr(text)
+        : format.inline(collapseSpaces(text));
+      return text ? t('removal.value', { name, value }) : name;
+    }
     return (contact: Contact): string[] => [
-      ...otherFields(contact).map(field => t(`fields.${field}`)),
+      ...otherFields(contact)
+        .flatMap(field => describeField(field, contact, format))
+        .map(inWords),
       ...(starred.has(contact.id) ? [t('removal.favorite')] : []),
       ...(grouped.has(contact.id) ? [t('removal.inGroup')] : []),
     ];
-  }, [favorites, groups, t]);
+  }, [favorites, format, groups, t]);
 }
 
 /** "No name", or "No phone and no email". */
@@ -134,7 +146,7 @@ export function RemovalScreen({ route }: ScreenProps<'CleanupRemoval'>) {
             isBare(contact) ? (
               t('removal.nothingElse')
             ) : (
-              <Text preset="detail" color="warning">
+              <Text preset="detail" color="warning" numberOfLines={3}>
                 {listed(extrasOf(contact))}
               </Text>
             )
