@@ -1,6 +1,11 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BatchKind, BatchResult, Plan } from '../domain/batches/plan';
+import {
+  awaitsAnswer,
+  type BatchKind,
+  type BatchResult,
+  type Plan,
+} from '../domain/batches/plan';
 import type { Card } from '../domain/contact/types';
 import { isProblem } from '../domain/problem';
 import type { BatchProgress } from '../store/batchState';
@@ -13,6 +18,14 @@ import { useFormats } from './useLocale';
 const NAMES_SHOWN = 8;
 // A step can take under a millisecond, and drawing each would cost more than it does.
 const REDRAW_MS = 80;
+
+interface Options extends Pick<BatchOptions, 'review'> {
+  /** In place of the usual words for a batch that went as planned. */
+  message?(done: number): string;
+}
+
+const needsReport = (result: BatchResult) =>
+  awaitsAnswer(result) || result.exceptions.length > 0;
 
 type Job = (
   onProgress: (progress: BatchProgress) => void,
@@ -67,9 +80,6 @@ function useJob() {
   );
 }
 
-const needsReport = ({ state, exceptions }: BatchResult) =>
-  state === 'stopped' || exceptions.length > 0;
-
 /** Undoes a batch, asking first if any of its contacts was edited since. */
 export function useUndo() {
   const { t } = useTranslation();
@@ -112,13 +122,15 @@ export function useBatch() {
   const runJob = useJob();
   const undo = useUndo();
   return useCallback(
-    async (plan: Plan, { review }: Pick<BatchOptions, 'review'> = {}) => {
+    async (plan: Plan, { review, message }: Options = {}) => {
       const result = await runJob(plan.kind, onProgress =>
         runBatch(core, plan, { review, onProgress }),
       );
       if (result && !needsReport(result)) {
         toast({
-          message: t(`batch.done.${plan.kind}`, { count: result.done }),
+          message:
+            message?.(result.done) ??
+            t(`batch.done.${plan.kind}`, { count: result.done }),
           action: { label: t('common.undo'), onPress: () => undo(result.id) },
         });
       }

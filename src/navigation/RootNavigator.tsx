@@ -14,7 +14,7 @@ import { favoriteScreens } from '../screens/favorites/routes';
 import { groupScreens } from '../screens/groups/routes';
 import { FirstBackupOffer } from '../screens/tools/backups/FirstBackupOffer';
 import { backupScreens } from '../screens/tools/backups/routes';
-import { InterruptedBatchPrompt } from '../screens/tools/batches/InterruptedBatchPrompt';
+import { BatchHost } from '../screens/tools/batches/BatchHost';
 import { batchScreens } from '../screens/tools/batches/routes';
 import { cleanupScreens } from '../screens/tools/cleanup/routes';
 import { OpenedFileListener } from '../screens/tools/restore/OpenedFileListener';
@@ -79,7 +79,7 @@ export function RootNavigator() {
         {ready && hasAccess && (
           <>
             <DamagedRecordsPrompt />
-            <InterruptedBatchPrompt />
+            <BatchHost />
             <FirstBackupOffer />
             <OpenedFileListener />
           </>

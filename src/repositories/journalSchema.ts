@@ -63,6 +63,7 @@ const entry = z.discriminatedUnion('type', [
             before: record.optional(),
             after: trace,
             marks: marks.optional(),
+            onlyMarks: z.boolean().optional(),
           }),
         ),
         deletes: z.array(record),

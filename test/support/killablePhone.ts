@@ -1,6 +1,7 @@
 import type { StandInPhone } from '../../dev/standins/phone';
 import type { Plan, Step } from '../../src/domain/batches/plan';
 import { valueKey } from '../../src/domain/contact/fingerprint';
+import type { Marks } from '../../src/domain/contact/marks';
 import { displayName } from '../../src/domain/contact/names';
 import type { ContactRecord } from '../../src/domain/contact/types';
 import { identicalKey } from '../../src/domain/matching/identicalKey';
@@ -115,13 +116,14 @@ export async function everythingOn(phone: Pick<StandInPhone, 'services'>) {
   };
 }
 
+const hasAll = (held: Marks, { favorite, groups }: Marks = { groups: [] }) =>
+  (!favorite || held.favorite) &&
+  groups.every(({ name }) => held.groups.some(group => group.name === name));
+
 /** How many of the steps show on the phone, judged without the journal. */
-function countDone(
-  steps: Step[],
-  before: ContactRecord[],
-  now: ContactRecord[],
-  core: Core,
-) {
+async function countDone(core: Core, steps: Step[], before: ContactRecord[]) {
+  const now = recordsOn(core);
+  const marksOf = await readMarks(core);
   const byId = new Map(now.map(record => [record.id, record]));
   const added = now.filter(({ id }) => !before.some(old => old.id === id));
   return steps.filter(
@@ -130,7 +132,11 @@ function countDone(
       writes.every(write => {
         const key = identicalKey(core.services.addressBook.fit(write.card));
         if (write.type === 'update') {
-          return identicalKey(byId.get(write.record.id)!.card) === key;
+          const { card, contactId } = byId.get(write.record.id)!;
+          return (
+            identicalKey(card) === key &&
+            hasAll(marksOf(contactId), write.marks)
+          );
         }
         const at = added.findIndex(
           ({ containerId, card }) =>
@@ -170,8 +176,7 @@ async function strikeBatch(sweep: Sweep, fault: Fault, nth: number) {
   );
   const next = await afterwards(fault);
   const batch = result ?? (await listBatches(next)).at(0);
-  const now = recordsOn(await startCore(phone));
-  const done = countDone(steps, records, now, core);
+  const done = await countDone(await startCore(phone), steps, records);
   expect({ fault, nth, done: batch?.done ?? 0 }).toEqual({ fault, nth, done });
   if (batch?.state !== 'stopped') expect(done).toBe(batch ? steps.length : 0);
 

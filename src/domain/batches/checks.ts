@@ -5,7 +5,7 @@ import type { Card, ContactRecord } from '../contact/types';
 import { mergeCards } from '../merging/mergeCards';
 import { missingValues } from '../merging/missingValues';
 import { traceOf, type StepOutcome } from './journal';
-import type { Exception, Step } from './plan';
+import { onlyMarks, type Exception, type Step } from './plan';
 
 export const stepName = ({ writes, contacts }: Step) =>
   displayName(writes[0]?.card ?? contacts[0]);
@@ -28,11 +28,15 @@ export function admitStep(
   const deletes = step.deletes
     .flatMap(({ id }) => today.get(id) ?? [])
     .filter(record => !record.readOnly);
-  const writes = step.writes.map(write =>
-    write.type === 'update'
-      ? { ...write, record: today.get(write.record.id) ?? write.record }
-      : write,
-  );
+  const writes = step.writes.map(write => {
+    const record = write.type === 'update' && today.get(write.record.id);
+    if (!record) return write;
+    return {
+      ...write,
+      record,
+      card: onlyMarks(write) ? record.card : write.card,
+    };
+  });
   return {
     admitted:
       writes.length + deletes.length > 0

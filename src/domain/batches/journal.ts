@@ -29,7 +29,12 @@ export interface Person {
 export interface JournalStep {
   name: string;
   /** A create has no `before`, and a made-up id until its outcome is known. */
-  writes: { before?: ContactRecord; after: Trace; marks?: Marks }[];
+  writes: {
+    before?: ContactRecord;
+    after: Trace;
+    marks?: Marks;
+    onlyMarks?: boolean;
+  }[];
   deletes: ContactRecord[];
 }
 

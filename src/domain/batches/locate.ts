@@ -92,12 +92,13 @@ export function outcomeOf(step: JournalStep, located: Located): StepOutcome {
   const deletedIds = step.deletes
     .map(record => record.id)
     .filter(id => !located.has(id));
-  const written = step.writes.map(({ before, after }) => {
+  const written = step.writes.map(({ before, after, onlyMarks }) => {
     const now = located.get(after.id);
     if (!now) return null;
     // The planned print stays, so that an edit since the interruption shows as one.
     if (!before) return { ...after, id: now.id };
     const isWritten =
+      onlyMarks ||
       deletedIds.length > 0 ||
       differsFrom(traceOf(before), now) ||
       before.systemStarred !== now.systemStarred;

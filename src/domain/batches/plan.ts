@@ -15,6 +15,10 @@ export type CardWrite = {
   | { type: 'update'; record: ContactRecord }
 );
 
+/** An update to the record's own card writes nothing: it only gives marks. */
+export const onlyMarks = (write: CardWrite) =>
+  write.type === 'update' && write.card === write.record.card;
+
 /**
  * One unit of "n of m done". A contact that loses a record passes its star, groups
  * and first-seen date to the step's first write. No two steps share a contact.
@@ -39,7 +43,7 @@ export interface Plan {
   steps: readonly Step[] | StepStream;
 }
 
-/** `stopped` and `undoing` await the user's answer; `left` is a stopped batch that stays. */
+/** `left`: the user has declined the offer to restore. */
 export const BATCH_STATES = [
   'finished',
   'stopped',
@@ -59,6 +63,9 @@ export interface BatchSummary {
   names: string[];
 }
 
+export const awaitsAnswer = ({ state }: BatchSummary) =>
+  state === 'stopped' || state === 'undoing';
+
 /** Why a contact did not end up as planned. */
 export interface Exception {
   name: string;
@@ -72,4 +79,6 @@ export interface BatchResult extends BatchSummary {
   exceptions: Exception[];
   /** What stopped it. */
   error?: unknown;
+  /** The step that it stopped at, unless several were being written together. */
+  failedStep?: Step;
 }

@@ -46,7 +46,8 @@ export function planUndoStep(
       now && !now.card.photo && !missingValues(now.card, before.card).length;
     undo.restores.push({ before, now: isPartOfIt ? now : undefined });
   }
-  for (const { before, after } of writes) {
+  for (const { before, after, onlyMarks } of writes) {
+    if (onlyMarks) continue;
     const now = located.get(after.id);
     if (!now || now.readOnly) {
       if (before) undo.restores.push({ before });

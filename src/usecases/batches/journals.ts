@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 import { summaryOf } from '../../domain/batches/journal';
 import { outcomeOf } from '../../domain/batches/locate';
-import type { BatchSummary } from '../../domain/batches/plan';
+import { awaitsAnswer, type BatchSummary } from '../../domain/batches/plan';
 import {
   journalFolder,
   type OpenJournal,
@@ -79,15 +79,12 @@ async function catchUp(core: Core) {
     await (state ? saveState(core, open, state) : settle(core, open));
   }
   const oldest = subDays(core.services.clock.now(), DAYS_KEPT).toISOString();
-  for (const { id, startedAt, state } of recent.getState() ?? []) {
-    if (startedAt >= oldest || awaitsAnswer(state)) continue;
-    await folder.remove(id);
-    relist(core, id);
+  for (const batch of recent.getState() ?? []) {
+    if (batch.startedAt >= oldest || awaitsAnswer(batch)) continue;
+    await folder.remove(batch.id);
+    relist(core, batch.id);
   }
 }
-
-export const awaitsAnswer = (state: BatchSummary['state']) =>
-  state === 'stopped' || state === 'undoing';
 
 /** Runs a job under the write lock, once every earlier batch is accounted for. */
 export const withJournals = <Result>(core: Core, job: () => Promise<Result>) =>

@@ -1,10 +1,11 @@
 import { v7 as timeOrderedId } from 'uuid';
 import { summaryOf } from '../../domain/batches/journal';
-import type {
-  BatchResult,
-  Exception,
-  Plan,
-  Step,
+import {
+  onlyMarks,
+  type BatchResult,
+  type Exception,
+  type Plan,
+  type Step,
 } from '../../domain/batches/plan';
 import {
   journalFolder,
@@ -31,17 +32,27 @@ export interface BatchOptions {
   onProgress?(progress: BatchProgress): void;
 }
 
-const onlyCreates = ({ writes, deletes }: Step) =>
-  deletes.length === 0 && writes.every(write => write.type === 'create');
-
-/** Each step by itself, except that steps which only create go together. */
-function inTurns(steps: readonly Step[]) {
+/**
+ * Steps that only add go together. The first to write to an account goes alone,
+ * since iOS shows that an account is read-only only by refusing.
+ */
+function inTurns(steps: readonly Step[], triedAccounts: Set<string>) {
   const turns: Step[][] = [];
+  let shared: Step[] = [];
   for (const step of steps) {
-    const last = turns.at(-1);
-    const hasRoom = last && last.length < CARDS_PER_WRITE;
-    if (hasRoom && onlyCreates(last[0]) && onlyCreates(step)) last.push(step);
-    else turns.push([step]);
+    const canShare =
+      step.deletes.length === 0 &&
+      step.writes.every(write =>
+        write.type === 'create'
+          ? triedAccounts.has(write.containerId)
+          : onlyMarks(write),
+      );
+    if (!canShare || shared.length === CARDS_PER_WRITE) shared = [];
+    if (!canShare) turns.push([step]);
+    else if (shared.push(step) === 1) turns.push(shared);
+    for (const write of step.writes) {
+      if (write.type === 'create') triedAccounts.add(write.containerId);
+    }
   }
   return turns;
 }
@@ -87,12 +98,18 @@ export const runBatch = (
     const runTurn = await createStepRunner(core, open);
     const pace = createPacer();
     const exceptions: Exception[] = [];
+    const triedAccounts = new Set<string>();
     let handled = 0;
+    let failedStep: Step | undefined;
     async function run(some: readonly Step[]) {
-      for (const turn of inTurns(some)) {
+      for (const turn of inTurns(some, triedAccounts)) {
         onProgress?.({ done: handled, total: steps.length });
         await pace();
-        exceptions.push(...(await runTurn(turn)));
+        const noted = await runTurn(turn).catch(error => {
+          if (turn.length === 1) [failedStep] = turn;
+          throw error;
+        });
+        exceptions.push(...noted);
         handled += turn.length;
       }
     }
@@ -104,6 +121,7 @@ export const runBatch = (
     } catch (error) {
       // If this fails too, it is tried again before the journal is next used.
       await settle(core, open).catch(() => {});
-      return { ...summaryOf(open.journal, 'stopped'), exceptions, error };
+      const summary = summaryOf(open.journal, 'stopped');
+      return { ...summary, exceptions, error, failedStep };
     }
   });

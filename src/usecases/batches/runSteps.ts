@@ -20,10 +20,10 @@ import {
   readById,
   requireLeaveToDelete,
   writeCards,
-  type CardOperation,
+  writesNothing,
 } from './writeCards';
 
-function operationsOf({ writes, deletes }: Step): CardOperation[] {
+function operationsOf({ writes, deletes }: Step) {
   const inheritsStar = deletes.some(record => record.systemStarred);
   return writes.map(write =>
     inheritsStar ? { ...write, systemStarred: true } : write,
@@ -40,12 +40,13 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
   const journalStep = (step: Step): JournalStep => ({
     name: stepName(step),
     deletes: [...step.deletes],
-    writes: step.writes.map(write => {
+    writes: operationsOf(step).map(write => {
       const { marks } = write;
       const card = addressBook.fit(write.card);
       if (write.type === 'update') {
         const before = write.record;
-        return { before, after: traceOf({ ...before, card }), marks };
+        const after = traceOf({ ...before, card });
+        return { before, after, marks, onlyMarks: writesNothing(write) };
       }
       const id = `planned ${plannedCount++}`;
       return { after: traceOf({ ...write, id, card }), marks };
@@ -53,9 +54,8 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
   });
 
   async function journalIntent(steps: JournalStep[]) {
-    const former = steps.flatMap(formerRecords);
     const people = newlyInvolved([
-      ...former.map(traceOf),
+      ...steps.flatMap(formerRecords).map(traceOf),
       ...steps.flatMap(({ writes }) => writes.map(write => write.after)),
     ]).map(({ id, records }) => ({
       contactId: id,
@@ -64,7 +64,10 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
     }));
     open.add({ type: 'intent', people, steps });
     await open.save();
-    for (const { id, card } of former) {
+    const atRisk = steps.flatMap(step =>
+      formerRecords({ ...step, writes: step.writes.filter(w => !w.onlyMarks) }),
+    );
+    for (const { id, card } of atRisk) {
       if (!card.photo) continue;
       const photo = await addressBook.readPhoto(id);
       if (!photo) throw new Problem('shortRead');

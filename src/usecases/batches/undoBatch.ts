@@ -125,7 +125,8 @@ async function carryOut(
 
 /**
  * Puts back the records that a batch touched and removes those that it made. It goes
- * by what is on the phone, so after a failure or a kill it can simply be run again.
+ * by what is on the phone, so one that a failure or a kill has left `undoing` can
+ * simply be run again.
  */
 export const undoBatch = (
   core: Core,
@@ -151,7 +152,13 @@ export const undoBatch = (
       plan = await planUndo(core, open.journal);
     }
 
-    await saveState(core, open, 'undoing');
-    const exceptions = await carryOut(core, open, plan, options);
-    return { ...(await saveState(core, open, 'undone')), exceptions };
+    const unfinished = await saveState(core, open, 'undoing');
+    try {
+      const exceptions = await carryOut(core, open, plan, options);
+      return { ...(await saveState(core, open, 'undone')), exceptions };
+    } catch (error) {
+      // A failed read shows in the book's own state.
+      await readBook(core).catch(() => {});
+      return { ...unfinished, exceptions: [], error };
+    }
   });

@@ -1,4 +1,5 @@
 import type { ReadBack } from '../../domain/batches/checks';
+import { onlyMarks } from '../../domain/batches/plan';
 import { missingValues } from '../../domain/merging/missingValues';
 import { Problem } from '../../domain/problem';
 import type { WriteOperation } from '../../services/addressBook/AddressBook';
@@ -14,13 +15,20 @@ export async function readById({ services }: Core, ids: readonly string[]) {
   return new Map(records.map(record => [record.id, record]));
 }
 
+export const writesNothing = (operation: CardOperation) =>
+  onlyMarks(operation) && operation.systemStarred === undefined;
+
 /** Writes cards and reads each one back. */
 export async function writeCards(
   core: Core,
   operations: readonly CardOperation[],
 ): Promise<ReadBack[]> {
   const { addressBook } = core.services;
-  const ids = await addressBook.apply(operations);
+  const needed = operations.filter(each => !writesNothing(each));
+  const writtenIds = await addressBook.apply(needed);
+  const ids = operations.map(each =>
+    each.type === 'update' ? each.record.id : writtenIds[needed.indexOf(each)],
+  );
   const stored = await readById(core, ids);
   return operations.map(({ card }, index) => {
     const record = stored.get(ids[index]);

@@ -1,11 +1,20 @@
-import type {} from '../../../navigation/routes';
+import { MoveContactsScreen } from './MoveContactsScreen';
+import { MoveScreen } from './MoveScreen';
+import { MoveTargetScreen } from './MoveTargetScreen';
+import { RecentChangesScreen } from './RecentChangesScreen';
 
 declare module '../../../navigation/routes' {
   interface Routes {
     Move: { contactId: string } | undefined;
+    MoveContacts: { sourceId: string };
+    MoveTarget: { sourceId: string; contactIds: string[] };
     RecentChanges: undefined;
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const batchScreens = {};
+export const batchScreens = {
+  Move: MoveScreen,
+  MoveContacts: MoveContactsScreen,
+  MoveTarget: MoveTargetScreen,
+  RecentChanges: RecentChangesScreen,
+};

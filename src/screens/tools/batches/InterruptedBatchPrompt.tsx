@@ -1,2 +1,0 @@
-// UNBUILT
-export const InterruptedBatchPrompt = () => null;
