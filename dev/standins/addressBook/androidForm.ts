@@ -83,17 +83,24 @@ function applyToRawContact(
   return id;
 }
 
+/** A row's id starts with its record's, which saves an index. That id may have changed. */
+const rowsUnder = (recordId: string, { rows }: Body) =>
+  rows.map(row =>
+    row._id.startsWith(`${recordId}.`)
+      ? row
+      : { ...row, _id: row._id.replace(/^\d+/, recordId) },
+  );
+
 function applyToRow(
   draft: Draft<Body>,
   { action, id, values, photo }: AndroidOperation,
   newRecordId?: string,
 ) {
-  // A row's id starts with its record's, which saves an index.
   const rowId =
     id ?? `${newRecordId ?? values?.raw_contact_id}.${draft.newId()}`;
   const [recordId] = rowId.split('.');
   const { body } = draft.get(recordId);
-  const rows = [...body.rows];
+  const rows = rowsUnder(recordId, body);
   if (action === 'insert') rows.push({ _id: rowId, mimetype: '' });
   const index = rows.findIndex(row => row._id === rowId);
   if (index < 0) throw new Error(`No row has the id ${rowId}`);
@@ -133,7 +140,7 @@ export const androidForm: PhoneForm<Body, AndroidOperation> = {
     account: containersById.get(containerId) ?? local,
     starred,
     version: String(body.version),
-    rows: body.rows,
+    rows: rowsUnder(id, body),
   }),
   apply(draft, operations) {
     checkLimits(operations);

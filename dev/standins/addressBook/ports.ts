@@ -79,7 +79,7 @@ export function createAppPort(
         platform === 'ios' &&
         draft.get(id).containerId === form.accounts.readOnly
       ) {
-        throw new Error('CNErrorCodeParentContainerNotWritable');
+        throw new Error('Error Domain=CNErrorDomain Code=207 (not writable)');
       }
       touched.add(id);
       return id;

@@ -33,7 +33,7 @@ const within = (scope: string, keys: string[]) =>
 
 // An id alone proves nothing: Android numbers its records afresh after a reset.
 const SUREST_FIRST: ((one: Sought) => string[])[] = [
-  one => within(one.id, [one.name, ...one.keys]),
+  one => within(`${one.containerId} ${one.id}`, [one.name, ...one.keys]),
   one => within(one.containerId, prints(one)),
   one =>
     one.fate === 'deleted' ? [] : within(one.containerId, likenesses(one)),
@@ -87,8 +87,11 @@ export function* locate(
   return new Map(pairs.map(([{ id }, { record }]) => [id, record]));
 }
 
-/** How far an interrupted step got, judged by what is on the phone. */
-export function outcomeOf(step: JournalStep, located: Located): StepOutcome {
+function outcomeOf(
+  step: JournalStep,
+  located: Located,
+  usedIds: ReadonlySet<string>,
+): StepOutcome {
   const deletedIds = step.deletes
     .map(record => record.id)
     .filter(id => !located.has(id));
@@ -96,7 +99,7 @@ export function outcomeOf(step: JournalStep, located: Located): StepOutcome {
     const now = located.get(after.id);
     if (!now) return null;
     // The planned print stays, so that an edit since the interruption shows as one.
-    if (!before) return { ...after, id: now.id };
+    if (!before) return usedIds.has(now.id) ? after : { ...after, id: now.id };
     const isWritten =
       onlyMarks ||
       deletedIds.length > 0 ||
@@ -107,4 +110,11 @@ export function outcomeOf(step: JournalStep, located: Located): StepOutcome {
   const done =
     written.every(Boolean) && deletedIds.length === step.deletes.length;
   return { written, deletedIds, done };
+}
+
+/** How far the interrupted steps got, judged by what is on the phone. */
+export function pendingOutcomes(journal: Journal, located: Located) {
+  // Within a journal an id means one record, even if the phone has reused it.
+  const usedIds = new Set(soughtIn(journal, []).map(one => one.id));
+  return journal.pending.map(step => outcomeOf(step, located, usedIds));
 }

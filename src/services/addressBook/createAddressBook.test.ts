@@ -107,7 +107,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]) {
       await expect(book.apply([operation])).rejects.toMatchObject(writeFailed);
     }
-    expect(await readAll()).toEqual([record]);
+    expect(await readAll()).toEqual([{ ...record, readOnly: true }]);
   });
 
   test('a card whose stored photo is gone is not written without it', async () => {

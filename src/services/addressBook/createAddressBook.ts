@@ -11,6 +11,7 @@ import type {
 import { androidMapping } from './android/androidMapping';
 import { iosMapping } from './ios/iosMapping';
 import { rebaseCard } from './rebaseCard';
+import { createRefusals } from './refusals';
 
 // Maps within a frame or two on Hermes, and is far below SQLite's 999 variables a query.
 const PAGE_SIZE = 200;
@@ -47,6 +48,7 @@ export function createAddressBook({
 }: Parts): AddressBook {
   const mapping: PhoneMapping =
     platform === 'ios' ? iosMapping : androidMapping;
+  const refusals = createRefusals();
 
   async function getAccess() {
     const access = await port.getAccess();
@@ -56,7 +58,9 @@ export function createAddressBook({
 
   // Linked records must come in the same order each time: the first one's name shows.
   async function readPage(ids: readonly string[]) {
-    const records = (await port.readRecords(ids)).map(mapping.toRecord);
+    const records = (await port.readRecords(ids))
+      .map(mapping.toRecord)
+      .map(refusals.markRecord);
     const byId = new Map(records.map(record => [record.id, record]));
     return ids.flatMap(id => byId.get(id) ?? []);
   }
@@ -102,7 +106,11 @@ export function createAddressBook({
     },
     canAccessNotes: () => port.canAccessNotes(),
     listContainers: async () =>
-      withDefault((await port.listContainers()).map(mapping.toContainer)),
+      withDefault(
+        (await port.listContainers())
+          .map(mapping.toContainer)
+          .map(refusals.markAccount),
+      ),
     async readAll(onPage) {
       const ids = await port.listRecordIds();
       const read = new Set<string>();
@@ -139,6 +147,7 @@ export function createAddressBook({
           await Promise.all(operations.map(prepare)),
         );
       } catch (cause) {
+        await refusals.learn(cause, operations, readPage);
         throw new Problem('writeFailed', {}, { cause });
       }
     },

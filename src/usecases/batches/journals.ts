@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 import { summaryOf } from '../../domain/batches/journal';
-import { outcomeOf } from '../../domain/batches/locate';
+import { pendingOutcomes } from '../../domain/batches/locate';
 import { awaitsAnswer, type BatchSummary } from '../../domain/batches/plan';
 import {
   journalFolder,
@@ -54,8 +54,7 @@ export async function settle(core: Core, open: OpenJournal) {
   const { journal } = open;
   await readBook(core);
   if (journal.pending.length > 0) {
-    const located = await findRecords(core, journal);
-    const steps = journal.pending.map(step => outcomeOf(step, located));
+    const steps = pendingOutcomes(journal, await findRecords(core, journal));
     open.add({ type: 'outcome', steps });
   }
   await passMarks(core, journal, await findRecords(core, journal));
