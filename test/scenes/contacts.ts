@@ -6,13 +6,12 @@ scene('contacts', async (phone, capture) => {
   await phone.tab('Contacts');
   await capture('contacts');
 
-  const { y } = await page.getByTestId('contact').nth(2).boundingBox();
-  await page.mouse.move(80, y + 30);
+  const row = page.getByTestId('contact').nth(2);
+  await row.hover({ position: { x: 80, y: 30 } });
   await page.mouse.down();
-  await page.mouse.move(200, y + 30, { steps: 6 });
-  await capture('contacts-swipe');
-  await page.mouse.move(80, y + 30);
+  await page.mouse.move(220, (await row.boundingBox()).y + 30, { steps: 6 });
   await page.mouse.up();
+  await capture('contacts-starred');
 
   await page.getByRole('slider').hover();
   await page.mouse.down();
