@@ -10,6 +10,7 @@ import { uniteMarks, type Marks } from '../../domain/contact/marks';
 import type { Contact } from '../../domain/contact/types';
 import { mapPaced } from '../../services/pacing';
 import type { Core } from '../../store/core';
+import { followPeople } from '../marks/followPeople';
 import { readMarks } from '../marks/readMarks';
 import { writeMarks } from '../marks/writeMarks';
 
@@ -58,6 +59,8 @@ function createAllotment(core: Core, located: Located) {
         ...people.map(person => person.contactId).filter(id => !byId.has(id)),
       ];
       if (clear.length > 0) await writeMarks(core, { add, clear });
+      // Marks that stay must learn their card's new details before its id can change.
+      await followPeople(core, byId, false);
     },
   };
 }
