@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundRefresh } from '../services/Device';
 
@@ -13,9 +14,22 @@ async function runAndFinish(taskId: string, task: () => Promise<void>) {
   }
 }
 
+const untilOnScreen = () =>
+  new Promise<void>(resolve => {
+    if (AppState.currentState === 'active') return resolve();
+    const changes = AppState.addEventListener('change', state => {
+      if (state !== 'active') return;
+      changes.remove();
+      resolve();
+    });
+  });
+
 export const background: BackgroundRefresh = {
-  start: task =>
-    BackgroundFetch.configure(
+  async start(task) {
+    // On Android, configuring cancels the job that is running, which may be the
+    // one that launched the app. That job is scheduled already.
+    if (Platform.OS === 'android') await untilOnScreen();
+    return BackgroundFetch.configure(
       {
         minimumFetchInterval: SHORTEST_INTERVAL_MINUTES,
         enableHeadless: true,
@@ -28,7 +42,8 @@ export const background: BackgroundRefresh = {
       () => 'available',
       // iOS rejects when Background App Refresh is off or restricted.
       () => 'denied',
-    ),
+    );
+  },
   async stop() {
     await BackgroundFetch.stop();
   },
