@@ -1,14 +1,11 @@
-import type {} from '../../../navigation/routes';
+import type { RestoreSource } from '../../../usecases/restore/openRestoreFile';
+import { RestoreScreen } from './RestoreScreen';
 
 declare module '../../../navigation/routes' {
   interface Routes {
-    Restore: {
-      file: { path: string; name: string };
-      purpose: 'restore' | 'import' | 'group';
-      /** Only the cards at these positions. */ positions?: number[];
-    };
+    /** A file in the cache folder is removed when the screen closes. */
+    Restore: RestoreSource;
   }
 }
 
-// UNBUILT: list each screen here under its route name, and drop the empty import.
-export const restoreScreens = {};
+export const restoreScreens = { Restore: RestoreScreen };
