@@ -1,9 +1,7 @@
 import { uniteMarks, type Marks } from '../../domain/contact/marks';
-import type { Contact, Container } from '../../domain/contact/types';
-import { matchCards, type CardMatch } from '../../domain/matching/matchCards';
+import type { Contact } from '../../domain/contact/types';
 import { stretch } from '../../domain/matching/steps';
-import { canBePrimary } from '../../domain/merging/choosePrimary';
-import { missingValues } from '../../domain/merging/missingValues';
+import { divideCards } from '../../domain/restore/divideCards';
 import { planReplacement } from '../../domain/restore/replace';
 import type { FileCard, Preview } from '../../domain/restore/types';
 import { createPacer, runPaced, type JobOptions } from '../../services/pacing';
@@ -14,42 +12,6 @@ import { storedPhotoKey } from './photoKeys';
 
 /** Matching takes this share of the progress, and comparing photos the rest. */
 const MATCHING_PERCENT = 70;
-
-/** A SIM's or a messenger's entry is no reason to leave out the whole card. */
-const isOnlyAStub = (
-  contact: Contact,
-  { card }: FileCard,
-  containers: readonly Container[],
-) =>
-  !canBePrimary(contact, containers) && missingValues(card, contact).length > 0;
-
-function divide(
-  cards: readonly FileCard[],
-  matches: readonly CardMatch[],
-  containers: readonly Container[],
-) {
-  const missing: Preview['missing'] = [];
-  const doubtful: Preview['doubtful'] = [];
-  const found = new Map<Contact, { cards: FileCard[]; sameDetails: boolean }>();
-  matches.forEach((match, at) => {
-    const card = cards[at];
-    if (match.kind === 'maybeSomeoneElse') {
-      const { contacts: lookalikes, doubts } = match;
-      doubtful.push({ ...card, lookalikes, doubts });
-    } else if (
-      match.kind === 'missing' ||
-      (!match.isIdentical && isOnlyAStub(match.contact, card, containers))
-    ) {
-      missing.push(card);
-    } else {
-      const own = found.get(match.contact) ?? { cards: [], sameDetails: true };
-      own.cards.push(card);
-      own.sameDetails &&= match.isIdentical;
-      found.set(match.contact, own);
-    }
-  });
-  return { missing, doubtful, found };
-}
 
 function lackingMarks(held: Marks, cards: readonly FileCard[]) {
   const given = uniteMarks(cards.flatMap(card => card.marks ?? []));
@@ -79,12 +41,11 @@ export async function previewRestore(
   const { contacts, containers } =
     book.status === 'ready' ? book : await readBook(core);
   const marksOf = await readMarks(core);
-  const matching = matchCards(
-    fileCards.map(({ card }) => card),
-    contacts,
+  const dividing = divideCards(fileCards, contacts, containers);
+  const { missing, doubtful, found } = await runPaced(
+    stretch(0, MATCHING_PERCENT, dividing),
+    job,
   );
-  const matches = await runPaced(stretch(0, MATCHING_PERCENT, matching), job);
-  const { missing, doubtful, found } = divide(fileCards, matches, containers);
 
   const pace = createPacer(job.signal);
   const present: Preview['present'] = [];

@@ -39,8 +39,8 @@ describe.each(['ios', 'android'])('Replace on %s', platform => {
   test('puts back a photo that alone has changed', () =>
     expectBack([ana({ photo })], [ana({ photo: newPhoto })]));
 
-  test('keeps the photo and note that the file lacks', async () => {
-    const text = vcardOf('FN:Ana Ruiz', `TEL;TYPE=CELL:${mobile}`, 'GENDER:F');
+  test('keeps the name, photo and note that the file lacks', async () => {
+    const text = vcardOf(`TEL;TYPE=CELL:${mobile}`, 'GENDER:F');
     expect(await replaced([ana({ photo, note: 'Tea' })], text)).toEqual(
       await holding([ana({ photo, note: 'Tea\nGENDER: F' })]),
     );
@@ -97,5 +97,5 @@ describe.each(['ios', 'android'])('Replace on %s', platform => {
         return (await prepareRestore(core, { file, replace: true })).plan;
       },
     });
-  }, 60_000);
+  });
 });
