@@ -1,8 +1,12 @@
+import { refName } from '../contact/personRef';
 import type { Contact, Container } from '../contact/types';
+import { addTo } from '../matching/collections';
 import { matchCards, type CardMatch } from '../matching/matchCards';
-import { stretch } from '../matching/steps';
+import { stretch, visit } from '../matching/steps';
 import { canBePrimary } from '../merging/choosePrimary';
 import { missingValues } from '../merging/missingValues';
+import { wholeCard } from '../merging/wholeCard';
+import { isSameAccount } from './accounts';
 import type { Doubtful, FileCard } from './types';
 
 /** Divides a file's cards into the missing, the doubtful, and those of each contact. */
@@ -11,13 +15,42 @@ export function* divideCards(
   contacts: readonly Contact[],
   containers: readonly Container[],
 ) {
+  // A SIM's or a messenger's entry is no reason to leave out a fuller card.
+  const whole: Contact[] = [];
+  const stubs = new Map<string, Contact[]>();
+  function sort(contact: Contact) {
+    if (canBePrimary(contact, containers)) whole.push(contact);
+    else addTo(stubs, refName(contact), contact);
+  }
+
+  function stubMatch(
+    { card, accounts }: FileCard,
+    match: CardMatch,
+  ): CardMatch {
+    const isItsSource = ({ containerId }: Contact) =>
+      containers.some(
+        home =>
+          home.id === containerId &&
+          accounts?.some(each => isSameAccount(each, home)),
+      );
+    const contact = stubs
+      .get(refName(card))
+      ?.find(
+        stub =>
+          (match.kind !== 'alreadyHere' || isItsSource(stub)) &&
+          missingValues(card, wholeCard(stub)).length === 0,
+      );
+    return contact
+      ? { kind: 'alreadyHere', contact, isIdentical: true }
+      : match;
+  }
+
   const missing: FileCard[] = [];
   const doubtful: Doubtful[] = [];
   const found = new Map<Contact, { cards: FileCard[]; sameDetails: boolean }>();
-  const isWhole = (contact: Contact) => canBePrimary(contact, containers);
-  const cardsOf = (some: readonly FileCard[]) => some.map(({ card }) => card);
-
-  function place(entry: FileCard, match: CardMatch) {
+  function place(plain: CardMatch, at: number) {
+    const entry = entries[at];
+    const match = stubs.size > 0 ? stubMatch(entry, plain) : plain;
     if (match.kind === 'missing') {
       missing.push(entry);
     } else if (match.kind === 'maybeSomeoneElse') {
@@ -31,23 +64,9 @@ export function* divideCards(
     }
   }
 
-  // A SIM's or a messenger's entry is no reason to leave out a fuller card.
-  const fuller: FileCard[] = [];
-  const matches = yield* stretch(0, 90, matchCards(cardsOf(entries), contacts));
-  matches.forEach((match, at) => {
-    const isFuller =
-      match.kind === 'alreadyHere' &&
-      !match.isIdentical &&
-      !isWhole(match.contact) &&
-      missingValues(entries[at].card, match.contact).length > 0;
-    if (isFuller) fuller.push(entries[at]);
-    else place(entries[at], match);
-  });
-  if (fuller.length > 0) {
-    const again = matchCards(cardsOf(fuller), contacts.filter(isWhole));
-    (yield* stretch(90, 100, again)).forEach((match, at) =>
-      place(fuller[at], match),
-    );
-  }
+  yield* stretch(0, 5, visit(contacts, sort));
+  const cards = entries.map(({ card }) => card);
+  const matches = yield* stretch(5, 95, matchCards(cards, whole));
+  yield* stretch(95, 100, visit(matches, place));
   return { missing, doubtful, found };
 }
