@@ -146,7 +146,7 @@ test('an account that refuses is named, and the default takes its contacts', asy
   await onBackup(phone, 'Restore');
   await phone.tap('Restore 3 contacts');
   await expectText(phone, '0 of 3 done');
-  await phone.page.keyboard.press('Escape');
+  await phone.tap('Leave as is', await phone.dialog());
   await expectText(phone, '“Directory” refused a contact');
   await phone.tap('Restore 3 contacts');
   await expect.poll(phone.names).toEqual(NAMES);

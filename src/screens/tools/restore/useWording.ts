@@ -16,7 +16,7 @@ export function useWording() {
   const format = useFormats();
   return {
     doubts: ({ doubts }: Doubtful) =>
-      doubts.map(doubt => t(`restore.doubts.${doubt}`)),
+      doubts.map(doubt => t(`cleanup.doubts.${doubt}`)),
 
     changes: ({ updates }: Replacement) =>
       updates.flatMap(({ record, card }) =>
