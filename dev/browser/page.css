@@ -80,3 +80,10 @@ body {
   border-radius: 3px;
   background: currentColor;
 }
+
+/* On a phone a covered screen keeps its size. With none, a list finds that all
+   its rows fit, draws them all and forgets how far it was scrolled. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
