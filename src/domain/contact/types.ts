@@ -131,6 +131,8 @@ export interface ContactRecord {
   readOnly: boolean;
   /** Android's own star. iOS does not tell. */
   systemStarred: boolean;
+  /** The ids of its account's own groups, such as Google's labels. iOS does not tell. */
+  systemGroups?: string[];
   card: Card;
 }
 
