@@ -43,13 +43,14 @@ function useJob() {
       const { display } = batches;
       if (display.getState().running) return undefined;
 
-      let drawnAt = 0;
+      let latest: BatchProgress;
+      let redraw: ReturnType<typeof setTimeout> | undefined;
       function onProgress(progress: BatchProgress) {
-        const { stage } = display.getState().running?.progress ?? {};
-        const isNew = progress.done === 0 || progress.stage !== stage;
-        if (!isNew && Date.now() - drawnAt < REDRAW_MS) return;
-        drawnAt = Date.now();
-        display.setState({ running: { job, progress } });
+        latest = progress;
+        redraw ??= setTimeout(() => {
+          redraw = undefined;
+          display.setState({ running: { job, progress: latest } });
+        }, REDRAW_MS);
       }
 
       async function askAboutNotes(error: unknown) {
@@ -71,6 +72,7 @@ function useJob() {
       const result = await attempt(() =>
         start(onProgress).catch(askAboutNotes),
       );
+      clearTimeout(redraw);
       const report = result && needsReport(result) ? result : undefined;
       display.setState({ running: undefined, report });
       if (result) services.haptics.play(report ? 'failure' : 'success');

@@ -46,25 +46,26 @@ export function ChangeCard({ batch }: { batch: BatchSummary }) {
           name={KIND_ICONS[kind]}
           tone={isUndone ? 'neutral' : 'accent'}
         />
-        <Stack fill gap={0}>
+        <Stack fill gap={2}>
           <Text preset="item" color={isUndone ? 'muted' : 'text'}>
             {change}
           </Text>
           <Text preset="detail" color="muted">
             {people.join(' · ')}
           </Text>
+          {done < total && !isUndone && (
+            <Badge
+              tone="warning"
+              label={t('batch.partlyDone', { done, total })}
+            />
+          )}
         </Stack>
       </Stack>
       <Stack row wrap style={styles.foot}>
         <Text preset="detail" color="muted">
           {when}
         </Text>
-        {done < total && !isUndone && (
-          <Badge
-            tone="warning"
-            label={t('batch.partlyDone', { done, total })}
-          />
-        )}
+
         {isUndone ? (
           <Badge icon={KIND_ICONS.undo} label={t('recentChanges.undone')} />
         ) : (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ACCOUNT_ICONS } from '../../../components/AccountChoices';
 import { BookNotice } from '../../../components/BookNotice';
 import {
@@ -10,6 +11,7 @@ import {
   Screen,
   Section,
   Skeleton,
+  Stack,
   Text,
 } from '../../../components/ui';
 import { moveTargets } from '../../../domain/batches/planMove';
@@ -17,6 +19,7 @@ import { useContact } from '../../../hooks/useContact';
 import { useBook } from '../../../hooks/useCore';
 import { useFormats } from '../../../hooks/useLocale';
 import { useRoutes, type ScreenProps } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import { MoveForm } from './MoveForm';
 
 function Sources() {
@@ -62,7 +65,9 @@ function Sources() {
             subtitle={t('common.contactCount', { count })}
             trailing={
               account.readOnly ? (
-                <Badge label={t('accounts.readOnly')} />
+                <Stack>
+                  <Badge label={t('accounts.readOnly')} />
+                </Stack>
               ) : undefined
             }
             onPress={
@@ -75,7 +80,7 @@ function Sources() {
         ))}
       </RowGroup>
       {containers.some(account => account.readOnly) && (
-        <Text preset="detail" color="muted">
+        <Text preset="detail" color="muted" style={styles.hint}>
           {t('move.readOnlyHint')}
         </Text>
       )}
@@ -96,3 +101,5 @@ export function MoveScreen({ route, navigation }: ScreenProps<'Move'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: space.xs } });
