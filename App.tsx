@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -35,7 +35,6 @@ export default function App({ app }: { app: TidykinApp }) {
     <GestureHandlerRootView
       style={{ flex: 1, backgroundColor: theme.colors.background }}
     >
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <AppContext value={app}>
           <QueryClientProvider client={core.cloud.queryClient}>

@@ -60,6 +60,7 @@ export function GroupNameDialog({
 
   return (
     <Dialog
+      hasField
       visible={visible}
       onClose={onClose}
       title={t(group ? 'groups.rename' : 'groups.new')}

@@ -1,55 +1,61 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { Mutex } from 'async-mutex';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AskContext, type Question } from '../context/feedback';
 import { Button, Dialog } from './ui';
 
-/** One dialog serves every question: iOS cannot present a second over the first. */
+interface Asking {
+  question: Question;
+  answer?: boolean;
+  settle(confirmed: boolean): void;
+}
+
+/**
+ * Questions take turns, and an answer counts only once its dialog has gone:
+ * iOS presents nothing over a dialog that is still closing.
+ */
 export function QuestionHost({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState<Question>();
-  const [visible, setVisible] = useState(false);
-  const settle = useRef<(confirmed: boolean) => void>(undefined);
+  const [turns] = useState(() => new Mutex());
+  const [asking, setAsking] = useState<Asking>();
 
   const ask = useCallback(
-    (next: Question) =>
-      new Promise<boolean>(resolve => {
-        settle.current?.(false);
-        settle.current = resolve;
-        setQuestion(next);
-        setVisible(true);
-      }),
-    [],
+    (question: Question) =>
+      turns.runExclusive(
+        () => new Promise<boolean>(settle => setAsking({ question, settle })),
+      ),
+    [turns],
   );
-
-  function answer(confirmed: boolean) {
-    setVisible(false);
-    settle.current?.(confirmed);
-  }
+  const give = (answer: boolean) =>
+    setAsking(current => current && { answer, ...current });
 
   return (
     <AskContext value={ask}>
       {children}
-      {question && (
+      {asking && (
         <Dialog
-          {...question}
-          visible={visible}
-          onClose={() => answer(false)}
+          {...asking.question}
+          visible={asking.answer === undefined}
+          onClose={() => give(false)}
+          onHide={() => asking.settle(asking.answer === true)}
           buttons={
             <>
               <Button
-                label={question.confirm}
-                variant={question.tone === 'danger' ? 'danger' : 'primary'}
-                onPress={() => answer(true)}
+                label={asking.question.confirm}
+                variant={
+                  asking.question.tone === 'danger' ? 'danger' : 'primary'
+                }
+                onPress={() => give(true)}
               />
               <Button
-                label={question.decline ?? t('common.cancel')}
+                label={asking.question.decline ?? t('common.cancel')}
                 variant="secondary"
-                onPress={() => answer(false)}
+                onPress={() => give(false)}
               />
             </>
           }
         >
-          {question.details}
+          {asking.question.details}
         </Dialog>
       )}
     </AskContext>

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import {
   ToastClearanceContext,
   ToastContext,
@@ -19,6 +19,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return undefined;
+    // The keyboard would cover the toast, and a failure must be seen.
+    if (toast.failure) Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(undefined),

@@ -29,6 +29,11 @@ export const ToastClearanceContext = createContext<(points: number) => void>(
   () => {},
 );
 
+/** A sheet counts itself in and out, so that screen readers skip what it covers. */
+export const CountSheetContext = createContext<(change: 1 | -1) => void>(
+  () => {},
+);
+
 export const AskContext = createContext<
   (question: Question) => Promise<boolean>
 >(async () => false);

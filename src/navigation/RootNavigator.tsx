@@ -1,8 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ComponentType } from 'react';
+import { useMemo, useReducer, useState, type ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { displayName } from '../../app.json';
 import { CrashGuard } from '../components/CrashGuard';
+import { CountSheetContext } from '../context/feedback';
 import { useBook } from '../hooks/useCore';
 import { cloudScreens } from '../screens/account/cloud/routes';
 import { DamagedRecordsPrompt } from '../screens/account/DamagedRecordsPrompt';
@@ -43,6 +46,10 @@ export function RootNavigator() {
   const { colors, dark, rtl } = useTheme();
   const hasAccess = useBook(book => canRead(book.access));
   const [ready, setReady] = useState(false);
+  const [openSheets, countSheet] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -62,29 +69,43 @@ export function RootNavigator() {
       direction={rtl ? 'rtl' : 'ltr'}
       onReady={() => setReady(true)}
     >
-      <BottomSheetModalProvider>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false, title: 'Tidykin' }}
-          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
-        >
-          {hasAccess ? (
-            SCREENS.map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))
-          ) : (
-            <Stack.Screen name="Permission" component={PermissionScreen} />
+      <CountSheetContext value={countSheet}>
+        <BottomSheetModalProvider>
+          <View
+            aria-hidden={openSheets > 0}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                title: displayName,
+                statusBarStyle: dark ? 'light' : 'dark',
+              }}
+              screenLayout={({ children }) => (
+                <CrashGuard>{children}</CrashGuard>
+              )}
+            >
+              {hasAccess ? (
+                SCREENS.map(([name, component]) => (
+                  <Stack.Screen key={name} name={name} component={component} />
+                ))
+              ) : (
+                <Stack.Screen name="Permission" component={PermissionScreen} />
+              )}
+            </Stack.Navigator>
+          </View>
+          <RestartPrompt />
+          {ready && hasAccess && (
+            <>
+              <DamagedRecordsPrompt />
+              <BatchHost />
+              <FirstBackupOffer />
+              <OpenedFileListener />
+            </>
           )}
-        </Stack.Navigator>
-        <RestartPrompt />
-        {ready && hasAccess && (
-          <>
-            <DamagedRecordsPrompt />
-            <BatchHost />
-            <FirstBackupOffer />
-            <OpenedFileListener />
-          </>
-        )}
-      </BottomSheetModalProvider>
+        </BottomSheetModalProvider>
+      </CountSheetContext>
     </NavigationContainer>
   );
 }

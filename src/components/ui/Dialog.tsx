@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import NativeDialog from 'react-native-dialog';
 import { GUTTER, makeStyles, radius, space, type Tone } from '../../theme';
 import { IconBadge, type IconName } from './Icon';
@@ -7,10 +7,15 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 
 const WIDEST = 360;
+const KEYBOARD_SHARE = 0.4;
 
 interface DialogProps {
   visible: boolean;
   onClose(): void;
+  /** It has finished fading away. */
+  onHide?(): void;
+  /** Keeps it in the part of the screen that a keyboard leaves. */
+  hasField?: boolean;
   icon?: IconName;
   tone?: Tone;
   title: string;
@@ -23,6 +28,8 @@ interface DialogProps {
 export function Dialog({
   visible,
   onClose,
+  onHide,
+  hasField,
   icon,
   tone,
   title,
@@ -32,9 +39,12 @@ export function Dialog({
 }: DialogProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const keyboard = hasField ? height * KEYBOARD_SHARE : 0;
   const size = {
     width: Math.min(WIDEST, width - space.xl),
-    maxHeight: height - 2 * space.xxl,
+    maxHeight: height - keyboard - 2 * space.xxl,
+    // The library avoids the keyboard only on iOS.
+    marginBottom: Platform.OS === 'android' ? keyboard : 0,
   };
   return (
     <NativeDialog.Container
@@ -42,6 +52,8 @@ export function Dialog({
       aria-label={title}
       onBackdropPress={onClose}
       onRequestClose={onClose}
+      // Container hands this on to its modal, though its types leave it out.
+      {...{ onHide }}
       blurComponentIOS={<View />}
       headerStyle={styles.noHeader}
       contentStyle={{ ...styles.box, ...size }}

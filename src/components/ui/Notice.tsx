@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { GUTTER, radius, space, TOUCH, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
@@ -33,6 +34,7 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { ink, ground } = useTheme().tones[tone];
+  useAnnouncement(tone === 'danger' && (title ?? message ?? false));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

@@ -6,6 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
+  useContext,
   useEffect,
   useEffectEvent,
   useRef,
@@ -21,6 +22,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountSheetContext } from '../../context/feedback';
 import { useToast } from '../../hooks/useFeedback';
 import { GUTTER, makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
@@ -71,6 +73,7 @@ export function Sheet(props: SheetProps) {
   const { height } = useWindowDimensions();
   const modal = useRef<BottomSheetModal>(null);
   const hideToast = useToast();
+  const countSheet = useContext(CountSheetContext);
   const isUp = useRef(false);
   const close = useEffectEvent(onClose);
 
@@ -83,6 +86,7 @@ export function Sheet(props: SheetProps) {
     const sheet = modal.current;
     Keyboard.dismiss();
     hideToast();
+    countSheet(1);
     isUp.current = true;
     sheet?.present();
     const back =
@@ -94,11 +98,12 @@ export function Sheet(props: SheetProps) {
         : undefined;
     return () => {
       back?.remove();
+      countSheet(-1);
       if (!isUp.current) return;
       isUp.current = false;
       sheet?.dismiss();
     };
-  }, [hideToast, visible]);
+  }, [countSheet, hideToast, visible]);
 
   return (
     <BottomSheetModal

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   fonts,
   GUTTER,
@@ -81,6 +82,7 @@ export function TextField({
   error,
   ...props
 }: TextFieldProps) {
+  useAnnouncement(error ?? false);
   return (
     <Stack gap={space.xs}>
       {!hideLabel && (

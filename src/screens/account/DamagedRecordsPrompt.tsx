@@ -5,6 +5,12 @@ import { useCore } from '../../hooks/useCore';
 import { useAsk } from '../../hooks/useFeedback';
 import { useRoutes } from '../../navigation/routes';
 
+function worstOf(names: string[]) {
+  if (names.includes('favorites') || names.includes('groups'))
+    return 'starsOrGroups';
+  return names.includes('journal') ? 'journal' : 'other';
+}
+
 /** Reports local records that could not be read and were set aside. */
 export function DamagedRecordsPrompt() {
   const { t } = useTranslation();
@@ -16,13 +22,11 @@ export function DamagedRecordsPrompt() {
   useEffect(() => {
     if (damaged.length === 0) return;
     damagedRecords.setState([], true);
-    const inBackups =
-      damaged.includes('favorites') || damaged.includes('groups');
     ask({
       icon: 'bandage-outline',
       tone: 'warning',
       title: t('damaged.title'),
-      message: t(inBackups ? 'damaged.starsOrGroups' : 'damaged.other'),
+      message: t(`damaged.${worstOf(damaged)}`),
       confirm: t('damaged.openBackups'),
       decline: t('common.close'),
     }).then(confirmed => confirmed && routes.navigate('Backups'));

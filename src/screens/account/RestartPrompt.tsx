@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCore } from '../../hooks/useCore';
 import { useAsk } from '../../hooks/useFeedback';
@@ -13,20 +13,22 @@ export function RestartPrompt() {
   const { language, rtl } = useLocale();
   const needsRestart = isRightToLeft(language) !== rtl;
 
-  useEffect(() => {
-    if (!needsRestart) return;
-    ask({
+  const offer = useEffectEvent(async () => {
+    const confirmed = await ask({
       icon: 'refresh',
       title: t('settings.restartTitle'),
       message: t('settings.restartMessage'),
       confirm: t('settings.restart'),
       decline: t('common.later'),
-    }).then(async confirmed => {
-      if (!confirmed) return;
-      await writeLock.waitForUnlock();
-      services.direction.restartApp();
     });
-  }, [needsRestart, ask, services, t, writeLock]);
+    if (!confirmed) return;
+    await writeLock.waitForUnlock();
+    services.direction.restartApp();
+  });
+
+  useEffect(() => {
+    if (needsRestart) offer();
+  }, [needsRestart]);
 
   return null;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Panel, Section, Stack, Text } from '../../../components/ui';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormats } from '../../../hooks/useLocale';
 import { ChipChoices } from './ChipChoices';
 import { FormField, useFormField } from './FormField';
@@ -16,6 +17,7 @@ export function BirthdayFields() {
   const year = useFormField('birthday.year');
   const parts = [day, month, year];
   const error = parts.find(part => part.error)?.error;
+  useAnnouncement(error ?? false);
   return (
     <Section title={t('fields.birthday')}>
       <Panel>

@@ -44,6 +44,7 @@ export function LabelPicker({
         )}
       />
       <Dialog
+        hasField
         visible={typing}
         onClose={() => setTyping(false)}
         title={t('edit.ownLabel')}
