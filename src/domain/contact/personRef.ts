@@ -1,4 +1,6 @@
 import { indexBy } from '../matching/collections';
+import { identicalKey } from '../matching/identicalKey';
+import { hashText } from './fingerprint';
 import { displayName } from './names';
 import { emailKey, normalizeName, phoneDigits, phoneKey } from './normalize';
 import type { Card, Contact } from './types';
@@ -10,6 +12,8 @@ export interface PersonRef {
   name: string;
   /** Normalized phones and emails. */
   keys: string[];
+  /** A hash of the whole card, which tells it from its look-alikes. */
+  print?: string;
 }
 
 export const refName = (card: Card) => normalizeName(displayName(card));
@@ -20,15 +24,30 @@ export const refKeys = (card: Card) =>
     ...card.emails.map(({ address }) => emailKey(address)),
   ].filter(Boolean);
 
+export const refPrint = (card: Card) => hashText(identicalKey(card));
+
 export const refTo = (contact: Contact): PersonRef => ({
   contactId: contact.id,
   recordIds: contact.records.map(record => record.id),
   name: refName(contact),
   keys: refKeys(contact),
+  print: refPrint(contact),
 });
 
-/** Finds whom a reference means in today's address book, or nobody. */
-export function createPersonFinder(byId: ReadonlyMap<string, Contact>) {
+// Which of its linked records names a contact can change from one read to the next.
+const namesOf = (contact: Contact) =>
+  contact.records.length === 1
+    ? [refName(contact)]
+    : new Set([contact, ...contact.records.map(one => one.card)].map(refName));
+
+/**
+ * Finds whom a reference means in today's address book, or nobody. In a part of the
+ * book the person may only be hidden, so there a look-alike never stands in.
+ */
+export function createPersonFinder(
+  byId: ReadonlyMap<string, Contact>,
+  isWholeBook = true,
+) {
   // Built on first need: on most days every id still holds.
   let byRecord: Map<string, Contact[]> | undefined;
   let byName: Map<string, Contact[]> | undefined;
@@ -47,14 +66,17 @@ export function createPersonFinder(byId: ReadonlyMap<string, Contact>) {
 
   // A name alone could be a namesake, and a number alone someone on the same line.
   function sameDetails(ref: PersonRef) {
-    byName ??= indexBy(byId.values(), contact => [refName(contact)]);
+    byName ??= indexBy(byId.values(), namesOf);
     const namesakes = byName.get(ref.name) ?? [];
-    if (ref.keys.length === 0) {
-      return namesakes.find(c => ref.name !== '' && refKeys(c).length === 0);
-    }
+    const identical = namesakes.find(one => refPrint(one) === ref.print);
+    if (identical || !isWholeBook) return identical;
     return namesakes
       .filter(contact => sharedKeys(ref, contact) > 0)
-      .sort((a, b) => sharedKeys(ref, b) - sharedKeys(ref, a))
+      .sort(
+        (a, b) =>
+          sharedKeys(ref, b) - sharedKeys(ref, a) ||
+          refKeys(a).length - refKeys(b).length,
+      )
       .at(0);
   }
 

@@ -1,5 +1,6 @@
 import { comparePrints, type Print } from '../../domain/changes/prints';
 import { hashCard, hashText, valueKey } from '../../domain/contact/fingerprint';
+import { oncePerContact } from '../../domain/contact/oncePerContact';
 import type { Contact } from '../../domain/contact/types';
 import type { Backup } from '../../repositories/backupCatalog';
 import type { ChangeSnapshot } from '../../repositories/changeSnapshot';
@@ -7,16 +8,6 @@ import { mapPaced, runPaced } from '../../services/pacing';
 import type { Core } from '../../store/core';
 import { identityHash } from '../marks/followPeople';
 import type { MarkedBook } from './bookEntries';
-
-/** A contact that has not changed is the same object at the next read. */
-function oncePerContact(derive: (contact: Contact) => string) {
-  const known = new WeakMap<Contact, string>();
-  return (contact: Contact) => {
-    let value = known.get(contact);
-    if (value === undefined) known.set(contact, (value = derive(contact)));
-    return value;
-  };
-}
 
 export const personOf = oncePerContact(identityHash);
 

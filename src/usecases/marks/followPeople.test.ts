@@ -47,6 +47,51 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(await marked(core)).toEqual(['Ada Twin']);
   });
 
+  test.each([
+    [
+      'a namesake on the same number',
+      person('Mike', { phones: landline, jobTitle: 'Son' }),
+      person('Mike', { phones: landline, jobTitle: 'Father', star: 0 }),
+    ],
+    [
+      'a namesake, when neither has a number',
+      person('Mike', { note: 'Plumber' }),
+      person('Mike', { note: 'Cousin', star: 0 }),
+    ],
+    [
+      'another card without a name',
+      person('', { note: 'Door code' }),
+      person('', { note: 'Locker', star: 0 }),
+    ],
+  ])('a star does not slip to %s', async (_, other, starred) => {
+    const { core, phone } = await testPhone({
+      platform,
+      contacts: [other, starred],
+    });
+    await phone.contacts.setAccess('limited');
+    await readBook(core);
+    await phone.contacts.setAccess('granted');
+    await phone.contacts.changeIds();
+    const [, { id }] = (await readBook(core)).contacts;
+    expect(core.favorites.getState()).toMatchObject([{ contactId: id }]);
+  });
+
+  test('they follow linked records that come back in another order', async () => {
+    const linked = [
+      person('Di Moss', {
+        ...contacts[3].card,
+        linkKey: 'di',
+        star: 0,
+        groups: ['Family'],
+      }),
+      person('Diana', { email: 'di@moss.test', linkKey: 'di' }),
+    ];
+    const { core, phone } = await testPhone({ platform, contacts: linked });
+    await phone.contacts.clear();
+    await phone.contacts.add([...linked].reverse());
+    expect(await marked(core)).toEqual(['Diana']);
+  });
+
   test('a failed, refused, limited or empty read loses none', async () => {
     const { core, phone } = await testPhone({ platform, contacts });
     jest

@@ -1,6 +1,9 @@
 import { hashText } from '../../domain/contact/fingerprint';
+import { oncePerContact } from '../../domain/contact/oncePerContact';
 import {
   createPersonFinder,
+  refKeys,
+  refName,
   refTo,
   type PersonRef,
 } from '../../domain/contact/personRef';
@@ -10,10 +13,10 @@ import type { Core } from '../../store/core';
 
 type ContactsById = ReadonlyMap<string, Contact>;
 
-export function identityHash(contact: Contact): string {
-  const { name, keys } = refTo(contact);
-  return hashText([name, ...keys.sort()].join('\n'));
-}
+export const identityHash = (contact: Contact) =>
+  hashText([refName(contact), ...refKeys(contact).sort()].join('\n'));
+
+const currentRef = oncePerContact(refTo);
 
 /** Returns the same array when no reference has changed. */
 function relink<Ref extends PersonRef>(
@@ -23,7 +26,7 @@ function relink<Ref extends PersonRef>(
   const byContact = new Map<string, Ref>();
   for (const ref of refs) {
     const contact = find(ref);
-    const current = contact ? { ...ref, ...refTo(contact) } : ref;
+    const current = contact ? { ...ref, ...currentRef(contact) } : ref;
     if (!byContact.has(current.contactId)) {
       byContact.set(current.contactId, current);
     }
@@ -67,7 +70,7 @@ export async function followPeople(
   byId: ContactsById,
   isWholeBook: boolean,
 ) {
-  const find = createPersonFinder(byId);
+  const find = createPersonFinder(byId, isWholeBook);
   await Promise.allSettled([
     core.favorites.update(favorites => relink(favorites, find)),
     core.groups.update(groups => {
