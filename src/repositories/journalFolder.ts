@@ -35,22 +35,28 @@ export function journalFolder(files: Files) {
     const { id } = journal.batch;
     const photoPath = (recordId: string) =>
       `${photosOf(id)}/${recordId.replace(/[^\w-]/g, '_')}.base64`;
+
+    async function save() {
+      if (unsaved.length === 0) return;
+      if (saved === 0) await files.makeDir(photosOf(id));
+      // The break comes first, to end a line that a kill or a full disk has torn.
+      const line = JSON.stringify({ at: saved, entries: unsaved });
+      await files.appendText(pathOf(id), `\n${line}`);
+      saved += unsaved.splice(0).length;
+    }
+
     return {
       journal,
       add(entry: JournalEntry) {
         addEntry(journal, entry);
         unsaved.push(entry);
       },
-      async save() {
-        if (unsaved.length === 0) return;
-        if (saved === 0) await files.makeDir(photosOf(id));
-        // The break comes first, to end a line that a kill or a full disk has torn.
-        const line = JSON.stringify({ at: saved, entries: unsaved });
-        await files.appendText(pathOf(id), `\n${line}`);
-        saved += unsaved.splice(0).length;
+      save,
+      async savePhoto(recordId: string, base64: string) {
+        // Photos without a journal would never be cleared away.
+        if (saved === 0) await save();
+        await files.writeText(photoPath(recordId), base64);
       },
-      savePhoto: (recordId: string, base64: string) =>
-        files.writeText(photoPath(recordId), base64),
       readPhoto: (recordId: string) => files.readText(photoPath(recordId)),
     };
   }

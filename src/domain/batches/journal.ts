@@ -96,6 +96,9 @@ export const formerRecords = ({ writes, deletes }: JournalStep) => [
   ...deletes,
 ];
 
+export const writtenBy = (step: JournalStep) =>
+  step.writes.map(({ after }) => after);
+
 export const emptyJournal = (
   batch: BatchFacts,
   groupIds: string[],

@@ -3,6 +3,7 @@ import type { ContactRecord, Container } from '../contact/types';
 import {
   differsFrom,
   traceOf,
+  writtenBy,
   type Journal,
   type JournalStep,
   type StepOutcome,
@@ -50,7 +51,7 @@ export const homeOf = (id: string, containers: readonly Container[]) =>
   )?.id ?? id;
 
 /** Untouched namesakes come first, so that none is taken for a record of the batch. */
-export function soughtIn(journal: Journal, containers: readonly Container[]) {
+export function* soughtIn(journal: Journal, containers: readonly Container[]) {
   const untouched = new Map(
     journal.people.flatMap(({ traces }) => traces.map(t => [t.id, t] as const)),
   );
@@ -67,6 +68,7 @@ export function soughtIn(journal: Journal, containers: readonly Container[]) {
       touched.push({ ...traceOf(record), containerId, fate: 'deleted' });
     }
     addWrites(step);
+    yield;
   }
   for (const step of journal.pending) addWrites(step, 'planned');
   for (const { id } of touched) untouched.delete(id);
@@ -115,6 +117,11 @@ function outcomeOf(
 /** How far the interrupted steps got, judged by what is on the phone. */
 export function pendingOutcomes(journal: Journal, located: Located) {
   // Within a journal an id means one record, even if the phone has reused it.
-  const usedIds = new Set(soughtIn(journal, []).map(one => one.id));
+  const usedIds = new Set(
+    [
+      ...journal.people.flatMap(person => person.traces),
+      ...journal.steps.flatMap(writtenBy),
+    ].map(trace => trace.id),
+  );
   return journal.pending.map(step => outcomeOf(step, located, usedIds));
 }

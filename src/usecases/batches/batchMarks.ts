@@ -1,5 +1,6 @@
 import {
   formerRecords,
+  writtenBy,
   type Journal,
   type JournalStep,
   type Person,
@@ -64,8 +65,6 @@ function createAllotment(core: Core, located: Located) {
     },
   };
 }
-
-const writtenBy = (step: JournalStep) => step.writes.map(({ after }) => after);
 
 const marksAddedBy = (step: JournalStep) =>
   step.writes.flatMap(write => write.marks ?? []);

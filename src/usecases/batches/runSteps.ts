@@ -7,6 +7,7 @@ import {
 import {
   formerRecords,
   traceOf,
+  writtenBy,
   type JournalStep,
 } from '../../domain/batches/journal';
 import type { Exception, Step } from '../../domain/batches/plan';
@@ -56,14 +57,13 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
   async function journalIntent(steps: JournalStep[]) {
     const people = newlyInvolved([
       ...steps.flatMap(formerRecords).map(traceOf),
-      ...steps.flatMap(({ writes }) => writes.map(write => write.after)),
+      ...steps.flatMap(writtenBy),
     ]).map(({ id, records }) => ({
       contactId: id,
       marks: marksOf(id),
       traces: records.map(traceOf),
     }));
-    open.add({ type: 'intent', people, steps });
-    await open.save();
+
     const atRisk = steps.flatMap(step =>
       formerRecords({ ...step, writes: step.writes.filter(w => !w.onlyMarks) }),
     );
@@ -73,6 +73,8 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
       if (!photo) throw new Problem('shortRead');
       await open.savePhoto(id, photo);
     }
+    open.add({ type: 'intent', people, steps });
+    await open.save();
   }
 
   return async (planned: readonly Step[]): Promise<Exception[]> => {
