@@ -24,6 +24,7 @@ const record = z.object({
   containerId: z.string(),
   readOnly: z.boolean(),
   systemStarred: z.boolean(),
+  systemGroups: texts.optional(),
   card,
 });
 

@@ -15,7 +15,7 @@ import { readMarks } from '../../src/usecases/marks/readMarks';
 import { startCore, testPhone } from './testPhone';
 
 const WRITES = {
-  addressBook: ['apply'],
+  addressBook: ['apply', 'link'],
   files: ['writeText', 'appendText', 'move', 'copy', 'remove'],
   storage: ['setMany', 'removeMany'],
 } as const;
@@ -39,7 +39,7 @@ export function killablePhone(phone: Pick<StandInPhone, 'services'>) {
       trap.onKill();
       return never;
     }
-    if (method === 'apply') throw new Problem('writeFailed');
+    if ('apply' in calls) throw new Problem('writeFailed');
     // A full disk keeps the part that fitted.
     if (method.endsWith('Text')) {
       const [path, text] = args as string[];

@@ -75,7 +75,11 @@ function applyToRawContact(
     if (starred) draft.change(newId, { starred });
     return newId;
   }
-  if (action === 'delete') draft.remove(id);
+  if (action === 'link') {
+    const first = draft.get(values.raw_contact_id1 ?? '');
+    const linkKey = first.linkKey ?? `link ${first.id}`;
+    for (const each of [first.id, id]) draft.change(each, { linkKey });
+  } else if (action === 'delete') draft.remove(id);
   else if (action === 'update') draft.change(id, { starred });
   else if (String(draft.get(id).body.version) !== values.version) {
     throw new Error(`The raw contact ${id} has another version`);

@@ -106,7 +106,8 @@ function outcomeOf(
       onlyMarks ||
       deletedIds.length > 0 ||
       differsFrom(traceOf(before), now) ||
-      before.systemStarred !== now.systemStarred;
+      before.systemStarred !== now.systemStarred ||
+      before.systemGroups?.length !== now.systemGroups?.length;
     return isWritten ? after : null;
   });
   const done =

@@ -1,13 +1,16 @@
 import { hashCard } from '../contact/fingerprint';
 import type { ContactRecord } from '../contact/types';
 import { missingValues } from '../merging/missingValues';
-import { differsFrom, type JournalStep } from './journal';
+import { differsFrom, type Journal, type JournalStep } from './journal';
 import type { Located } from './locate';
+import { inheritedGroups } from './systemGroups';
 
 /** A record to write as it was: over `now`, or afresh if there is none. */
 export interface PutBack {
   before: ContactRecord;
   now?: ContactRecord;
+  /** The account's own groups that the batch put it in. */
+  joined?: string[];
 }
 
 /** What is left to do to undo a step. Once that is done, it comes out empty. */
@@ -53,11 +56,23 @@ export function planUndoStep(
       if (before) undo.restores.push({ before });
       continue;
     }
-    if (before && isAsBefore(before, now)) continue;
-    if (before) undo.reverts.push({ before, now });
+    const joined = before ? inheritedGroups(before, deletes) : [];
+    if (before && joined.length === 0 && isAsBefore(before, now)) continue;
+    if (before) undo.reverts.push({ before, now, joined });
     else undo.removals.push(now);
     if (differsFrom(after, now)) undo.edited.push(now);
     undo.guessed ||= now.id !== after.id;
   }
   return undo;
+}
+
+/** Today's ids of each set of linked records that the batch took apart. */
+export function brokenLinks({ people, steps }: Journal, located: Located) {
+  const deleted = new Set(
+    steps.flatMap(step => step.deletes).map(({ id }) => id),
+  );
+  return people
+    .filter(({ traces }) => traces.some(({ id }) => deleted.has(id)))
+    .map(({ traces }) => traces.flatMap(({ id }) => located.get(id)?.id ?? []))
+    .filter(ids => ids.length > 1);
 }

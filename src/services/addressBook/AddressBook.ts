@@ -7,19 +7,16 @@ import type {
 
 export type Access = 'undetermined' | 'granted' | 'limited' | 'denied';
 
-/**
- * A card's photo may be inline, or stored in any record that still exists.
- * `systemStarred` sets Android's own star; left out, it stays as it is.
- */
+/** Android's own star and groups. What is left out stays as it is. */
+export type SystemMarks = Partial<
+  Pick<ContactRecord, 'systemStarred' | 'systemGroups'>
+>;
+
+/** A card's photo may be inline, or stored in any record that still exists. */
 export type WriteOperation =
-  | { type: 'create'; containerId: string; card: Card; systemStarred?: boolean }
+  | ({ type: 'create'; containerId: string; card: Card } & SystemMarks)
   /** Writes only what differs between `record.card`, as it was read, and `card`. */
-  | {
-      type: 'update';
-      record: ContactRecord;
-      card: Card;
-      systemStarred?: boolean;
-    }
+  | ({ type: 'update'; record: ContactRecord; card: Card } & SystemMarks)
   | { type: 'delete'; recordId: string };
 
 export interface AddressBook {
@@ -51,6 +48,8 @@ export interface AddressBook {
    * Rejects with the problem `writeFailed`.
    */
   apply(operations: readonly WriteOperation[]): Promise<string[]>;
+  /** Makes the records one contact. iOS has no call for that, and links by name itself. */
+  link(recordIds: readonly string[]): Promise<void>;
   /** Fires for any change, Tidykin's own included. Returns how to stop. */
   onChange(listener: () => void): () => void;
   /** The system's own editor. Resolves when it closes. */

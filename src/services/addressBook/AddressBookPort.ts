@@ -4,7 +4,7 @@ import type {
   ContactRecord,
   Container,
 } from '../../domain/contact/types';
-import type { Access } from './AddressBook';
+import type { Access, SystemMarks } from './AddressBook';
 
 /** The native module's calls. Each phone speaks in its own shapes. */
 export interface AddressBookPort<
@@ -36,11 +36,10 @@ export interface AddressBookSystem {
   openForm(contact: Contact): Promise<void>;
 }
 
-interface PreparedCard {
+interface PreparedCard extends SystemMarks {
   card: Card;
   /** An empty photo is removed, and an undefined one is left alone. */
   photo?: string;
-  systemStarred?: boolean;
 }
 
 /** A write that is ready for the phone: its card is fitted and its photo is base64. */
@@ -59,6 +58,7 @@ export interface PhoneMapping<
   toRecord(record: NativeRecord): ContactRecord;
   /** The card as it will be read back, without its photo. */
   fit(card: Card): Card;
+  linking(recordIds: readonly string[]): NativeOperation[];
   /** Gives each write's record id. */
   write(
     port: AddressBookPort<NativeContainer, NativeRecord, NativeOperation>,

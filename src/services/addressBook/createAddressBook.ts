@@ -86,16 +86,16 @@ export function createAddressBook({
       const photo = wanted.photo && (await bytesOf(wanted.photo));
       return { ...operation, card: wanted, photo };
     }
-    const { record, systemStarred } = operation;
+    const { record, ...update } = operation;
     const [current] = await port.readRecords([record.id]);
     if (!current) throw new Error(`The record ${record.id} is gone`);
     const held = mapping.toRecord(current).card;
     const card = rebaseCard(record.card, wanted, held);
     if (pictureOf(card.photo) === pictureOf(held.photo)) {
-      return { type: 'update', current, card, systemStarred };
+      return { ...update, current, card };
     }
     const photo = card.photo ? await bytesOf(card.photo) : '';
-    return { type: 'update', current, card, photo, systemStarred };
+    return { ...update, current, card, photo };
   }
 
   return {
@@ -150,6 +150,13 @@ export function createAddressBook({
         await refusals.learn(cause, operations, readPage);
         throw new Problem('writeFailed', {}, { cause });
       }
+    },
+    async link(recordIds) {
+      const operations = mapping.linking(recordIds);
+      if (operations.length === 0) return;
+      await port.apply(operations).catch(cause => {
+        throw new Problem('writeFailed', {}, { cause });
+      });
     },
     onChange(listener) {
       const subscription = port.onChange(listener);

@@ -41,3 +41,14 @@ describe.each(['ios', 'android'])('under every fault on %s', platform => {
       plan: core => planDelete(firstThree(core)),
     }));
 });
+
+test('under every fault, a linked contact on Android comes back as one', () =>
+  sweepFaults({
+    platform: 'android',
+    contacts: [
+      person('Ana Ruiz', { linkKey: 'ana', star: 0, groups: ['Team'] }),
+      person('Ana R', { linkKey: 'ana', account: 'work' }),
+      person('Ana', { linkKey: 'ana', account: 'readOnly' }),
+    ],
+    plan: core => planDelete(firstThree(core)),
+  }));

@@ -43,7 +43,8 @@ export async function indexBook({ book, batches }: Core) {
 
 /** Finds a journal's records in `core.book`, whatever their ids are now. */
 export async function findRecords(core: Core, journal: Journal) {
-  const sought = soughtIn(journal, core.book.getState().containers);
+  const { containers } = core.book.getState();
+  const sought = await runPaced(soughtIn(journal, containers));
   const candidates = (await indexBook(core))(sought);
   const records = candidates.flatMap(contact => contact.records);
   return runPaced(locate(sought, records));

@@ -11,6 +11,7 @@ import {
   type JournalStep,
 } from '../../domain/batches/journal';
 import type { Exception, Step } from '../../domain/batches/plan';
+import { inheritedGroups } from '../../domain/batches/systemGroups';
 import { Problem } from '../../domain/problem';
 import type { OpenJournal } from '../../repositories/journalFolder';
 import type { Core } from '../../store/core';
@@ -25,10 +26,15 @@ import {
 } from './writeCards';
 
 function operationsOf({ writes, deletes }: Step) {
-  const inheritsStar = deletes.some(record => record.systemStarred);
-  return writes.map(write =>
-    inheritsStar ? { ...write, systemStarred: true } : write,
-  );
+  const systemStarred = deletes.some(each => each.systemStarred) || undefined;
+  return writes.map(write => {
+    if (write.type === 'create') return { ...write, systemStarred };
+    const { record } = write;
+    const gained = inheritedGroups(record, deletes);
+    const systemGroups =
+      gained.length > 0 ? gained.concat(record.systemGroups ?? []) : undefined;
+    return { ...write, systemStarred, systemGroups };
+  });
 }
 
 /** Gives the function that runs some steps as one: check, journal, write, read back, delete. */

@@ -162,3 +162,21 @@ test('a twin that was there before is not taken for an added card', async () => 
   await undoBatch(core, id);
   expect(everyone(core).map(each => each.records[0].id)).toEqual(recordIds);
 });
+
+test('an account’s own groups pass to the survivor, and back', async () => {
+  const { core, phone } = await testPhone({ platform: 'android' });
+  const containerId = phone.contacts.accounts.cloud;
+  await core.services.addressBook.apply(
+    ['7', '8'].map(id => ({
+      type: 'create',
+      containerId,
+      card: ana.card,
+      systemGroups: [id],
+    })),
+  );
+  const groups = () => everyone(core).map(each => each.records[0].systemGroups);
+  const { id } = await runBatch(core, merging((await readBook(core)).contacts));
+  expect(groups()).toEqual([['7', '8']]);
+  await undoBatch(core, id);
+  expect(groups()).toEqual([['7'], ['8']]);
+});

@@ -16,7 +16,9 @@ export async function readById({ services }: Core, ids: readonly string[]) {
 }
 
 export const writesNothing = (operation: CardOperation) =>
-  onlyMarks(operation) && operation.systemStarred === undefined;
+  onlyMarks(operation) &&
+  operation.systemStarred === undefined &&
+  !operation.systemGroups;
 
 /** Writes cards and reads each one back. */
 export async function writeCards(

@@ -3,6 +3,7 @@ import { noteLine, withNoteLines } from '../../../domain/contact/noteLines';
 import type { Card, ContactRecord } from '../../../domain/contact/types';
 import type { PhoneMapping } from '../AddressBookPort';
 import { containerIdOf, isReadOnly, toContainer } from './accounts';
+import { groupsIn } from './memberships';
 import { readRows } from './readRows';
 import { rowsOf } from './rowChanges';
 import {
@@ -14,6 +15,9 @@ import {
 } from './types';
 import { writeRecords } from './writeRecords';
 
+// AggregationExceptions.TYPE_KEEP_TOGETHER
+const KEEP_TOGETHER = '1';
+
 function toRecord({
   id,
   contactId,
@@ -22,6 +26,7 @@ function toRecord({
   rows,
 }: AndroidRecord): ContactRecord {
   const { card } = readRows(rows);
+  const systemGroups = groupsIn(rows);
   // The checksum of the thumbnail, which the provider makes from the photo.
   const fingerprint = rows.find(
     row => row.mimetype === MIME.photo && row.data15,
@@ -33,6 +38,7 @@ function toRecord({
     containerId: containerIdOf(account),
     readOnly: isReadOnly(account),
     systemStarred: starred,
+    ...(systemGroups.length > 0 && { systemGroups }),
     card,
   };
 }
@@ -61,5 +67,16 @@ export const androidMapping: PhoneMapping<
   toContainer,
   toRecord,
   fit,
+  linking: ([first, ...others]) =>
+    others.map(id => ({
+      action: 'link',
+      table: 'aggregation_exceptions',
+      id,
+      values: {
+        type: KEEP_TOGETHER,
+        raw_contact_id1: first,
+        raw_contact_id2: id,
+      },
+    })),
   write: writeRecords,
 };

@@ -33,10 +33,10 @@ export interface AndroidRecord {
   rows: DataRow[];
 }
 
-/** A ContentProviderOperation. All but an insert must meet exactly one row. */
+/** A ContentProviderOperation. All but an insert or a link must meet exactly one row. */
 export interface AndroidOperation {
-  action: 'insert' | 'update' | 'delete' | 'assert';
-  table: 'raw_contacts' | 'data';
+  action: 'insert' | 'update' | 'delete' | 'assert' | 'link';
+  table: 'raw_contacts' | 'data' | 'aggregation_exceptions';
   id?: string;
   values?: Record<string, string | null | undefined>;
   /** Where in this transaction the row's raw contact is inserted. */
@@ -60,6 +60,7 @@ export const MIME = {
   event: item('contact_event'),
   relation: item('relation'),
   im: item('im'),
+  membership: item('group_membership'),
   sip: item('sip_address'),
   googleCustomField: 'vnd.com.google.cursor.item/contact_user_defined_field',
 };

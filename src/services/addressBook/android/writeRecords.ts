@@ -1,5 +1,6 @@
 import type { AddressBookPort, PreparedWrite } from '../AddressBookPort';
 import { accountOf, containerIdOf, isReadOnly } from './accounts';
+import { membershipChanges } from './memberships';
 import { rowChanges, rowsOf } from './rowChanges';
 import { intoTransactions, photoForBinder } from './transactions';
 import {
@@ -40,17 +41,19 @@ function operationsOf(write: Write): AndroidOperation[] {
   const starred = write.systemStarred ? '1' : '0';
   if (write.type === 'create') {
     const { type = null, name = null } = accountOf(write.containerId);
+    const { joined } = membershipChanges([], write.systemGroups);
     return [
       {
         action: 'insert',
         table: 'raw_contacts',
         values: { account_type: type, account_name: name, starred },
       },
-      ...insertRows(rowsOf(write.card), write.photo),
+      ...insertRows([...rowsOf(write.card), ...joined], write.photo),
     ];
   }
   const { id, version, rows } = write.current;
   const { inserted, updated, deleted } = rowChanges(rows, write.card);
+  const { joined, left } = membershipChanges(rows, write.systemGroups);
   const operations: AndroidOperation[] = [
     { action: 'assert', table: 'raw_contacts', id, values: { version } },
   ];
@@ -68,12 +71,16 @@ function operationsOf(write: Write): AndroidOperation[] {
       operations.push({ action: 'update', table: 'data', id: row._id, values });
     if (
       deleted.has(row) ||
+      left.includes(row) ||
       (row.mimetype === MIME.photo && write.photo !== undefined)
     ) {
       operations.push({ action: 'delete', table: 'data', id: row._id });
     }
   }
-  return [...operations, ...insertRows(inserted, write.photo, id)];
+  return [
+    ...operations,
+    ...insertRows([...inserted, ...joined], write.photo, id),
+  ];
 }
 
 /**

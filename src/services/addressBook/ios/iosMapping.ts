@@ -101,6 +101,7 @@ export const iosMapping: PhoneMapping<IosContainer, IosRecord, IosOperation> = {
     };
   },
   fit,
+  linking: () => [],
   async write(port, writes) {
     const withNotes = await port.canAccessNotes();
     return port.apply(writes.map(write => toOperation(write, withNotes)));

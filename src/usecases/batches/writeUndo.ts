@@ -1,0 +1,110 @@
+import { traceOf } from '../../domain/batches/journal';
+import { homeOf, type Located } from '../../domain/batches/locate';
+import type { Exception } from '../../domain/batches/plan';
+import {
+  brokenLinks,
+  type PutBack,
+  type UndoStep,
+} from '../../domain/batches/planUndo';
+import type { CardField } from '../../domain/contact/card';
+import type { OpenJournal } from '../../repositories/journalFolder';
+import { createPacer, type JobOptions } from '../../services/pacing';
+import type { Core } from '../../store/core';
+import { rereadRecords } from '../book/readBook';
+import { returnMarks } from './batchMarks';
+import {
+  CARDS_PER_WRITE,
+  deleteRecords,
+  writeCards,
+  type CardOperation,
+} from './writeCards';
+
+async function operationOf(
+  core: Core,
+  open: OpenJournal,
+  { before, now, joined }: PutBack,
+): Promise<CardOperation> {
+  const { systemStarred } = before;
+  const card = { ...before.card };
+  if (now && traceOf(now).photoPrint === traceOf(before).photoPrint) {
+    card.photo = now.card.photo;
+  } else if (card.photo) {
+    card.photo = { kind: 'inline', base64: await open.readPhoto(before.id) };
+  }
+  if (now) {
+    const systemGroups = now.systemGroups?.filter(id => !joined?.includes(id));
+    return { type: 'update', record: now, card, systemStarred, systemGroups };
+  }
+  const { containers } = core.book.getState();
+  const containerId = homeOf(before.containerId, containers);
+  const systemGroups =
+    containerId === before.containerId ? before.systemGroups : [];
+  return { type: 'create', containerId, card, systemStarred, systemGroups };
+}
+
+/** Like a batch, it takes nothing away until what replaces it has been read back. */
+export async function writeUndo(
+  core: Core,
+  open: OpenJournal,
+  { found, steps }: { found: Located; steps: UndoStep[] },
+  { onProgress }: JobOptions,
+) {
+  const pace = createPacer();
+  const total = steps.reduce(
+    (sum, { restores, reverts, removals }) =>
+      sum + restores.length + reverts.length + removals.length,
+    0,
+  );
+  let done = 0;
+  async function inPages<Item>(items: Item[], job: (page: Item[]) => unknown) {
+    for (let start = 0; start < items.length; start += CARDS_PER_WRITE) {
+      onProgress?.({ done, total });
+      await pace();
+      const page = items.slice(start, start + CARDS_PER_WRITE);
+      await job(page);
+      done += page.length;
+    }
+  }
+
+  const written: Located = new Map();
+  const dropped = new Map<PutBack, CardField[]>();
+  async function putBack(page: PutBack[]) {
+    const operations = page.map(each => operationOf(core, open, each));
+    const readBack = await writeCards(core, await Promise.all(operations));
+    page.forEach((each, index) => {
+      written.set(each.before.id, readBack[index].record);
+      dropped.set(each, readBack[index].dropped);
+    });
+  }
+
+  await inPages(
+    steps.flatMap(step => step.restores),
+    putBack,
+  );
+  const exceptions: Exception[] = [];
+  const whole: UndoStep[] = [];
+  for (const step of steps) {
+    const { name, restores, reverts, removals } = step;
+    const fields = [...new Set(restores.flatMap(r => dropped.get(r) ?? []))];
+    const reason = reverts.length + removals.length ? 'kept' : 'incomplete';
+    if (fields.length > 0) exceptions.push({ name, reason, fields });
+    else whole.push(step);
+  }
+  await inPages(
+    whole.flatMap(step => step.reverts),
+    putBack,
+  );
+
+  const located = new Map([...found, ...written]);
+  const links = brokenLinks(open.journal, located);
+  for (const ids of links) await core.services.addressBook.link(ids);
+  const writtenIds = Array.from(written.values(), ({ id }) => id);
+  await rereadRecords(core, [...writtenIds, ...links.flat()]);
+  // Before the removals, so that a kill cannot leave a star without its card.
+  await returnMarks(core, open.journal, found, located);
+
+  const removedIds = whole.flatMap(step => step.removals).map(({ id }) => id);
+  await inPages(removedIds, ids => deleteRecords(core, ids));
+  await rereadRecords(core, removedIds);
+  return exceptions;
+}
