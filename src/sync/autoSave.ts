@@ -1,7 +1,7 @@
 import type { BookState } from '../store/bookStore';
 import type { Core } from '../store/core';
 import { writeBackup } from '../usecases/backups/backUp';
-import { withMarks } from '../usecases/backups/bookEntries';
+import { markedBook } from '../usecases/backups/bookEntries';
 import { thinBackups, withBackups } from '../usecases/backups/catalog';
 import { expectGone } from '../usecases/backups/losses';
 import { reviewChanges } from '../usecases/backups/reviewChanges';
@@ -20,11 +20,9 @@ async function check(core: Core, { save }: { save: boolean }) {
   const { backups, services } = core;
   await core.writeLock.waitForUnlock();
   await withBackups(core, async () => {
-    // During a read, stars already point at ids that the book does not show yet.
-    const book = await core.readLock.runExclusive(() =>
-      withMarks(core, core.book.getState()),
-    );
-    if (book.status !== 'ready') return;
+    await core.readLock.waitForUnlock();
+    if (core.book.getState().status !== 'ready') return;
+    const book = await markedBook(core);
     const isUnsaved = await reviewChanges(core, book);
     if (!save || !isOn(core)) return;
     if (isUnsaved) await writeBackup(core, book, { kind: 'auto' });

@@ -37,6 +37,20 @@ const killAt = (owner, method) =>
   );
 
 describe('a backup', () => {
+  it('holds stars whose new ids could not be saved at first', async () => {
+    const { core, phone } = await testPhone({ contacts });
+    await listBackups(core);
+    await phone.contacts.changeIds();
+    jest
+      .spyOn(phone.services.storage, 'setMany')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    const [{ marks }] = await entriesIn(core, await backUp(core, manual));
+    expect(marks).toMatchObject({
+      favorite: { order: 0 },
+      groups: [{ name: 'Team' }],
+    });
+  });
+
   it.each(['ios', 'android'] as const)(
     'holds every field and the full photo on %s',
     async platform => {

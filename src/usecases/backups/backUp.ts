@@ -7,7 +7,7 @@ import type { Core } from '../../store/core';
 import { readBook } from '../book/readBook';
 import { verifyVCardFile } from '../vcardFiles/verifyVCardFile';
 import { writeVCardFile } from '../vcardFiles/writeVCardFile';
-import { entryOf, withMarks, type MarkedBook } from './bookEntries';
+import { entryOf, markedBook, type MarkedBook } from './bookEntries';
 import { newestFirst, thinBackups, withBackups } from './catalog';
 import { reviewChanges } from './reviewChanges';
 import { takeSnapshot } from './snapshot';
@@ -92,8 +92,8 @@ export async function writeBackup(
  */
 export const backUp = (core: Core, options: BackupOptions): Promise<Backup> =>
   withBackups(core, async () => {
-    const read = await readBook(core, stageOf(options, 'reading'));
-    const book = await withMarks(core, read);
+    await readBook(core, stageOf(options, 'reading'));
+    const book = await markedBook(core);
     // A loss must be noticed before the snapshot moves on, but never stops a backup.
     await reviewChanges(core, book).catch(() => {});
     return writeBackup(core, book, options);

@@ -1,17 +1,24 @@
 import type { Contact } from '../../domain/contact/types';
 import { wholeCard } from '../../domain/merging/wholeCard';
+import { Problem } from '../../domain/problem';
 import type { CardEntry } from '../../domain/vcard/types';
-import type { BookState } from '../../store/bookStore';
 import type { Core } from '../../store/core';
+import { relinkMarks } from '../marks/followPeople';
 import { readMarks } from '../marks/readMarks';
 
-export type MarkedBook = Awaited<ReturnType<typeof withMarks>>;
+export type MarkedBook = Awaited<ReturnType<typeof markedBook>>;
 
-/** The address book with its stars and groups, as they are at one moment. */
-export const withMarks = async (core: Core, book: BookState) => ({
-  ...book,
-  marksOf: await readMarks(core),
-});
+/**
+ * The address book as last read, with its stars and groups at that moment. It
+ * rejects rather than give a part of the book, or marks that point at old ids.
+ */
+export const markedBook = (core: Core) =>
+  core.readLock.runExclusive(async () => {
+    const book = core.book.getState();
+    if (book.status !== 'ready') throw new Problem('shortRead');
+    await relinkMarks(core, book.byId, book.access === 'granted');
+    return { ...book, marksOf: await readMarks(core) };
+  });
 
 /** All that a backup holds of a contact. */
 export function entryOf(book: MarkedBook, contact: Contact): CardEntry {

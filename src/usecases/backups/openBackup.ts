@@ -7,7 +7,7 @@ import { createPacer, runPaced, type JobOptions } from '../../services/pacing';
 import type { Core } from '../../store/core';
 import { readBook } from '../book/readBook';
 import { readVCardFile } from '../vcardFiles/readVCardFile';
-import { entryOf, withMarks } from './bookEntries';
+import { entryOf, markedBook } from './bookEntries';
 import { backupFile } from './catalog';
 
 /** Photos beyond this many characters stay in the file, and initials show. */
@@ -63,11 +63,8 @@ export async function compareWithToday(
   saved: readonly SavedCard[],
   signal?: AbortSignal,
 ) {
-  const known = core.book.getState();
-  const book = await withMarks(
-    core,
-    known.status === 'ready' ? known : await readBook(core),
-  );
+  if (core.book.getState().status !== 'ready') await readBook(core);
+  const book = await markedBook(core);
   const pace = createPacer(signal);
   const current: CurrentCard[] = [];
   for (const contact of book.contacts) {

@@ -60,26 +60,34 @@ async function noteNewcomers(core: Core, byId: ContactsById, isWhole: boolean) {
   });
 }
 
+/** Points stars and group members at today's contact ids. It removes nobody. */
+export async function relinkMarks(
+  core: Core,
+  byId: ContactsById,
+  isWholeBook: boolean,
+) {
+  const find = createPersonFinder(byId, isWholeBook);
+  await core.favorites.update(favorites => relink(favorites, find));
+  await core.groups.update(groups => {
+    const relinked = groups.map(group => {
+      const members = relink(group.members, find);
+      return members === group.members ? group : { ...group, members };
+    });
+    return relinked.every((g, i) => g === groups[i]) ? groups : relinked;
+  });
+}
+
 /**
- * Points stars, group members and first-seen dates at today's contact ids. It
- * removes nobody. A failed save is left for the next read to try again, so that
- * a full phone still shows its contacts.
+ * Relinks marks and first-seen dates after a read. A failed save is left for the
+ * next read to try again, so that a full phone still shows its contacts.
  */
 export async function followPeople(
   core: Core,
   byId: ContactsById,
   isWholeBook: boolean,
 ) {
-  const find = createPersonFinder(byId, isWholeBook);
   await Promise.allSettled([
-    core.favorites.update(favorites => relink(favorites, find)),
-    core.groups.update(groups => {
-      const relinked = groups.map(group => {
-        const members = relink(group.members, find);
-        return members === group.members ? group : { ...group, members };
-      });
-      return relinked.every((g, i) => g === groups[i]) ? groups : relinked;
-    }),
+    relinkMarks(core, byId, isWholeBook),
     noteNewcomers(core, byId, isWholeBook),
   ]);
 }
