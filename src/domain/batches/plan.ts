@@ -6,7 +6,7 @@ export const BATCH_KINDS = ['merge', 'delete', 'move', 'restore'] as const;
 
 export type BatchKind = (typeof BATCH_KINDS)[number];
 
-export type CardWrite = {
+type CardWrite = {
   card: Card;
   /** Given to the card beside the marks that it has or inherits. */
   marks?: Marks;

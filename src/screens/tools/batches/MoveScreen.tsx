@@ -62,13 +62,13 @@ function Sources() {
             icon={ACCOUNT_ICONS[account.type]}
             tone={canMove ? 'accent' : 'neutral'}
             title={format.account(account)}
-            subtitle={t('common.contactCount', { count })}
-            trailing={
-              account.readOnly ? (
-                <Stack>
-                  <Badge label={t('accounts.readOnly')} />
-                </Stack>
-              ) : undefined
+            subtitle={
+              <Stack row wrap>
+                <Text preset="detail" color="muted">
+                  {t('common.contactCount', { count })}
+                </Text>
+                {account.readOnly && <Badge label={t('accounts.readOnly')} />}
+              </Stack>
             }
             onPress={
               canMove
