@@ -1,15 +1,12 @@
-import { hashText } from '../contact/fingerprint';
 import { nameKey } from '../contact/normalize';
 import type { Contact, Container } from '../contact/types';
-import { cautionsAbout } from './cautions';
 import { addTo, indexBy, pairsOf } from './collections';
+import { describeGroup } from './describeGroup';
 import type { KeptApart } from './differentPeople';
 import { dividePeople } from './dividePeople';
-import { doubtsAbout } from './doubts';
-import { evidenceBetween } from './evidence';
 import type { Person } from './person';
 import { stretch, visit, type Steps } from './steps';
-import { RULES, type Doubt, type DuplicateSet, type ReviewItem } from './types';
+import type { DuplicateSet, ReviewItem } from './types';
 
 type Member = Person<Contact>;
 
@@ -86,28 +83,8 @@ export function* reviewItemsOf(
     doubtfulGroups(set, people, keptApart),
   );
   const items: ReviewItem[] = [];
-
-  function describe(group: Member[]) {
-    const sides = group.map(person => person.cards);
-    const contacts = sides.flat();
-    const contactIds = contacts.map(contact => contact.id);
-    const evidence = evidenceBetween(
-      group.length > 1 ? sides : contacts.map(contact => [contact]),
-    );
-    const doubts = new Set<Doubt>(
-      pairsOf(group).flatMap(([a, b]) => doubtsAbout(a, b, shared)),
-    );
-    items.push({
-      id: hashText([...contactIds].sort().join('\n')),
-      setId: set.id,
-      contactIds,
-      people: sides.map(cards => cards.map(card => card.id)),
-      rules: RULES.filter(rule => evidence.some(found => found.rule === rule)),
-      evidence,
-      doubts: [...doubts].concat(cautionsAbout(contacts, containers)),
-    });
-  }
-
+  const describe = (group: Member[]) =>
+    items.push(describeGroup(group, set.id, shared, containers));
   const groups = people
     .filter(person => person.cards.length > 1)
     .map(person => [person])

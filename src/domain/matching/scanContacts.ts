@@ -14,7 +14,8 @@ export interface Scan {
   noPhoneOrEmail: string[];
 }
 
-export const isClear = (item: ReviewItem) => item.doubts.length === 0;
+export const isClear = (item: ReviewItem) =>
+  item.people.length === 1 && item.doubts.length === 0;
 
 const isBlank = (text?: string) => !text?.trim();
 

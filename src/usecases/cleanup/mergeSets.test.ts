@@ -275,7 +275,7 @@ test('a read-only record stays, is not copied, and is not offered again', async 
   const { core } = await testPhone({
     platform: 'android',
     contacts: [
-      fuller,
+      person('Ana Ruiz', { mobile, email, company: 'Acme' }),
       person('A Ruiz', { mobile, linkKey: 'a' }),
       person('A Ruiz', {
         mobile,

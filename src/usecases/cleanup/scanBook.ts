@@ -24,22 +24,29 @@ export const isSameInput = (
     (a.contacts.length === b.contacts.length &&
       a.contacts.every(contact => b.byId.get(contact.id) === contact)));
 
-function* doubtWhatNeedsANote(items: readonly ReviewItem[], book: BookState) {
-  for (const item of items.filter(isClear)) {
-    const plan = planMerge(contactsIn(book, item.contactIds), book);
-    if (!removesACard(plan)) item.doubts.push('needsNote');
+/** Without notes, a clear item needs a look if its merge could remove no card. */
+function* allowForNoNotes(items: readonly ReviewItem[], book: BookState) {
+  const checked: ReviewItem[] = [];
+  for (const item of items) {
+    const isStuck =
+      isClear(item) &&
+      !removesACard(planMerge(contactsIn(book, item.contactIds), book));
+    checked.push(isStuck ? { ...item, doubts: ['needsNote'] } : item);
     yield;
   }
+  return checked;
 }
 
 function* scanSteps({ book, decisions }: ScanInput) {
   const whereabouts = yield* locateDecided(decisions, book.byId);
   const pairs = differentPairs(decisions, whereabouts);
   const scan = yield* scanContacts(book.contacts, book.containers, pairs);
-  if (!book.notesAvailable) yield* doubtWhatNeedsANote(scan.items, book);
+  const items = book.notesAvailable
+    ? scan.items
+    : yield* allowForNoNotes(scan.items, book);
 
-  const clear = scan.items.filter(isClear);
-  const doubtful = scan.items.filter(item => !isClear(item));
+  const clear = items.filter(isClear);
+  const doubtful = items.filter(item => !isClear(item));
   const meeting = (rule: Rule) =>
     clear.concat(doubtful).filter(item => item.rules.includes(rule));
   return {
