@@ -5,6 +5,7 @@ import { markedBook } from '../usecases/backups/bookEntries';
 import { thinBackups, withBackups } from '../usecases/backups/catalog';
 import { expectGone } from '../usecases/backups/losses';
 import { reviewChanges } from '../usecases/backups/reviewChanges';
+import { settleBatches } from '../usecases/batches/journals';
 import { readBook } from '../usecases/book/readBook';
 
 const COUNT_DELAY_MS = 50;
@@ -18,7 +19,7 @@ const isOn = (core: Core) => core.settings.getState().autoSave;
 /** Compares the book, as last read, with the last backup, and may save it. */
 async function check(core: Core, { save }: { save: boolean }) {
   const { backups, services } = core;
-  await core.writeLock.waitForUnlock();
+  await settleBatches(core);
   await withBackups(core, async () => {
     await core.readLock.waitForUnlock();
     if (core.book.getState().status !== 'ready') return;

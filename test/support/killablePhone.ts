@@ -35,7 +35,7 @@ export function killablePhone(phone: Pick<StandInPhone, 'services'>) {
     if (!trap || --trap.left !== 0) return calls[method](...args);
     if (trap.fault === 'kill') {
       isDead = true;
-      await calls[method](...args);
+      await Promise.allSettled([calls[method](...args)]);
       trap.onKill();
       return never;
     }

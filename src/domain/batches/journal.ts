@@ -1,8 +1,6 @@
-import { hashText } from '../contact/fingerprint';
 import type { Marks } from '../contact/marks';
-import { refKeys, refName } from '../contact/personRef';
+import { refKeys, refName, refPrint } from '../contact/personRef';
 import type { ContactRecord } from '../contact/types';
-import { identicalKey } from '../matching/identicalKey';
 import type { BatchSummary } from './plan';
 
 const NAMES_IN_SUMMARY = 3;
@@ -36,6 +34,8 @@ export interface JournalStep {
     onlyMarks?: boolean;
   }[];
   deletes: ContactRecord[];
+  /** Sources that were to be deleted, and stayed. */
+  kept?: ContactRecord[];
 }
 
 export interface StepOutcome {
@@ -78,7 +78,7 @@ export const traceOf = ({
   containerId,
   name: refName(card),
   keys: refKeys(card),
-  print: hashText(identicalKey(card)),
+  print: refPrint(card),
   photoPrint:
     card.photo?.kind === 'stored' ? card.photo.fingerprint : undefined,
 });
@@ -90,10 +90,11 @@ export function differsFrom(trace: Trace, record: ContactRecord) {
   );
 }
 
-/** The records that a step changed or deleted, as they were. */
-export const formerRecords = ({ writes, deletes }: JournalStep) => [
+/** The records that a step changed, deleted or copied, as they were. */
+export const formerRecords = ({ writes, deletes, kept = [] }: JournalStep) => [
   ...writes.flatMap(write => write.before ?? []),
   ...deletes,
+  ...kept,
 ];
 
 export const writtenBy = (step: JournalStep) =>
@@ -124,7 +125,8 @@ export function addEntry(journal: Journal, entry: JournalEntry) {
       });
       const deletes = step.deletes.filter(({ id }) => deletedIds.includes(id));
       if (writes.length + deletes.length > 0) {
-        journal.steps.push({ ...step, writes, deletes });
+        const kept = step.deletes.filter(({ id }) => !deletedIds.includes(id));
+        journal.steps.push({ ...step, writes, deletes, kept });
       }
       if (done) journal.done++;
     });

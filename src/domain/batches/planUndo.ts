@@ -1,5 +1,6 @@
 import { hashCard } from '../contact/fingerprint';
 import type { ContactRecord } from '../contact/types';
+import { photoKey } from '../merging/mergeCards';
 import { missingValues } from '../merging/missingValues';
 import { differsFrom, type Journal, type JournalStep } from './journal';
 import type { Located } from './locate';
@@ -30,9 +31,11 @@ const isAsBefore = (before: ContactRecord, now: ContactRecord) =>
   hashCard(before.card) === hashCard(now.card) &&
   before.systemStarred === now.systemStarred;
 
+/** `mergedSince` has the prints of the cards that later merges left. */
 export function planUndoStep(
-  { name, writes, deletes }: JournalStep,
+  { name, writes, deletes, kept = [] }: JournalStep,
   located: Located,
+  mergedSince: ReadonlySet<string>,
 ): UndoStep {
   const undo: UndoStep = {
     name,
@@ -44,7 +47,16 @@ export function planUndoStep(
   };
   for (const before of deletes) {
     const now = located.get(before.id);
-    if (now && missingValues(before.card, now.card).length === 0) continue;
+    if (now && missingValues(before.card, now.card).length === 0) {
+      const { photo } = before.card;
+      if (!photo || photoKey(photo) === photoKey(now.card.photo)) continue;
+      undo.reverts.push({
+        before: { ...before, card: { ...now.card, photo } },
+        now,
+      });
+      undo.edited.push(now);
+      continue;
+    }
     const isPartOfIt =
       now && !now.card.photo && !missingValues(now.card, before.card).length;
     undo.restores.push({ before, now: isPartOfIt ? now : undefined });
@@ -60,8 +72,16 @@ export function planUndoStep(
     if (before && joined.length === 0 && isAsBefore(before, now)) continue;
     if (before) undo.reverts.push({ before, now, joined });
     else undo.removals.push(now);
-    if (differsFrom(after, now)) undo.edited.push(now);
+    // A merge can leave a card as it was, and yet the only one of its person.
+    if (differsFrom(after, now) || mergedSince.has(after.print)) {
+      undo.edited.push(now);
+    }
     undo.guessed ||= now.id !== after.id;
+  }
+  if (undo.reverts.length + undo.removals.length > 0) {
+    // The user may have finished the job by hand, and only the copy is left.
+    const gone = kept.filter(({ id }) => !located.has(id));
+    undo.restores.push(...gone.map(before => ({ before })));
   }
   return undo;
 }

@@ -1,5 +1,6 @@
 import type { BackupProgress } from '../../store/backupState';
 import type { Core } from '../../store/core';
+import { settleBatches } from '../batches/journals';
 import { backUp } from './backUp';
 
 /** A manual backup whose progress every screen can show. A second tap does nothing. */
@@ -11,6 +12,7 @@ export async function backUpNow(core: Core) {
     status.setState({ run: { progress, cancel: () => abort.abort() } });
   onProgress({ stage: 'reading', done: 0, total: 0 });
   try {
+    await settleBatches(core);
     const { signal } = abort;
     return await backUp(core, { kind: 'manual', signal, onProgress });
   } finally {

@@ -15,7 +15,10 @@ import { followPeople } from '../marks/followPeople';
 import { readMarks } from '../marks/readMarks';
 import { writeMarks } from '../marks/writeMarks';
 
-/** Collects the marks that some records' contacts are to have, in place of their own. */
+/** Under limited access, a record that seems to be deleted may only be hidden. */
+const seesAll = (core: Core) => core.book.getState().access === 'granted';
+
+/** Collects the marks that some records' contacts are to get. */
 function createAllotment(core: Core, located: Located) {
   const { byId, contacts } = core.book.getState();
   // A record's own contact id is out of date once the system has linked it anew.
@@ -24,40 +27,46 @@ function createAllotment(core: Core, located: Located) {
     for (const { id } of contact.records) byRecord.set(id, contact);
   }
   const allotted = new Map<Contact, Marks[]>();
-  const covered = new Set<string>();
+  const resetIds = new Set<string | undefined>();
 
   function holdersOf(records: readonly { id: string }[]) {
     return records.flatMap(({ id }) => {
       const record = located.get(id);
       const contact = record && byRecord.get(record.id);
-      if (!record || !contact) return [];
-      covered.add(record.id);
+      if (!contact) return [];
       if (!allotted.has(contact)) allotted.set(contact, []);
       return contact;
     });
   }
 
   return {
-    /** The first of the records that is on the phone gets the marks, the others none. */
+    /** The first of the records that is on the phone gets the marks. */
     give(records: readonly { id: string }[], marks?: Marks) {
       const [holder] = holdersOf(records);
       if (marks) allotted.get(holder)?.push(marks);
+    },
+
+    /** These records' contacts keep no marks but those that they are given. */
+    reset(records: readonly { id: string }[]) {
+      holdersOf(records);
+      for (const { id } of records) resetIds.add(located.get(id)?.id);
     },
 
     async write(people: readonly Person[]) {
       const marksOf = await readMarks(core);
       const changes = await mapPaced(allotted, ([contact, all]) => {
         const own = marksOf(contact.id);
-        // The system has linked it to someone else's record, whose marks stay.
-        const isShared = contact.records.some(({ id }) => !covered.has(id));
-        const marks = uniteMarks(isShared ? [...all, own] : all);
+        // The system may have linked it to someone else's record, whose marks stay.
+        const isReset = contact.records.every(({ id }) => resetIds.has(id));
+        const marks = uniteMarks(isReset ? all : [...all, own]);
         marks.firstSeenAt ??= own.firstSeenAt;
         return valueKey(marks) === valueKey(own) ? [] : { contact, marks };
       });
       const add = changes.flat();
+      const isGone = (id: string) => seesAll(core) && !byId.has(id);
       const clear = [
         ...add.map(({ contact }) => contact.id),
-        ...people.map(person => person.contactId).filter(id => !byId.has(id)),
+        ...people.map(person => person.contactId).filter(isGone),
       ];
       if (clear.length > 0) await writeMarks(core, { add, clear });
       // Marks that stay must learn their card's new details before its id can change.
@@ -74,7 +83,7 @@ const marksAddedBy = (step: JournalStep) =>
  * a kill, a deleted card's star may have followed its name to one of them.
  */
 export async function passMarks(core: Core, journal: Journal, found: Located) {
-  const { give, write } = createAllotment(core, found);
+  const { give, reset, write } = createAllotment(core, found);
   const deletedBy = new Map<string, JournalStep>();
   for (const step of journal.steps) {
     for (const { id } of step.deletes) deletedBy.set(id, step);
@@ -84,6 +93,7 @@ export async function passMarks(core: Core, journal: Journal, found: Located) {
 
   // A survivor's own marks go first, since the first one's choices win.
   for (const person of journal.people) {
+    if (seesAll(core)) reset(person.traces);
     if (!stepOf(person)) give(person.traces, person.marks);
   }
   for (const person of journal.people) {
@@ -115,7 +125,7 @@ export async function returnMarks(
   found: Located,
   putBack: Located,
 ) {
-  const { give, write } = createAllotment(core, putBack);
+  const { give, reset, write } = createAllotment(core, putBack);
   const marksOf = await readMarks(core);
   const groupIds = new Set(core.groups.getState().map(group => group.id));
   const owners = new Map(
@@ -127,11 +137,14 @@ export async function returnMarks(
     ];
     const records = people.flatMap(person => person.traces);
     const known = [...people.map(p => p.marks), ...marksAddedBy(step)];
-    const current = [...writtenBy(step), ...records]
+    const written = writtenBy(step);
+    const current = written
       .flatMap(({ id }) => found.get(id) ?? [])
       .map(record => marksOf(record.contactId));
-    give(writtenBy(step));
+    reset(written);
     for (const { traces, marks } of people) {
+      if (traces.some(({ id }) => written.some(one => one.id === id)))
+        reset(traces);
       // A group that was deleted since stays deleted.
       const groups = marks.groups.filter(({ id = '' }) => groupIds.has(id));
       give(traces, { ...marks, groups });

@@ -92,6 +92,9 @@ export const withJournals = <Result>(core: Core, job: () => Promise<Result>) =>
     return job();
   });
 
+/** Waits for a running batch, and passes on the marks of one that was cut short. */
+export const settleBatches = (core: Core) => withJournals(core, async () => {});
+
 /** The batches of the last 30 days, newest first. One that a kill cut short is `stopped`. */
 export const listBatches = (core: Core) =>
   withJournals(core, async () => core.batches.recent.getState() ?? []);

@@ -1,4 +1,4 @@
-import type { Journal } from '../../domain/batches/journal';
+import { writtenBy, type Journal } from '../../domain/batches/journal';
 import type { BatchResult } from '../../domain/batches/plan';
 import { planUndoStep } from '../../domain/batches/planUndo';
 import type { Card } from '../../domain/contact/types';
@@ -19,9 +19,24 @@ interface UndoOptions {
   onProgress?(progress: BatchProgress): void;
 }
 
+async function printsMergedSince(core: Core, { batch }: Journal) {
+  const prints = new Set<string>();
+  for (const { id, kind, state } of core.batches.recent.getState() ?? []) {
+    if (id <= batch.id || kind !== 'merge' || state === 'undone') continue;
+    const later = await openJournal(core, id);
+    for (const { print } of later?.journal.steps.flatMap(writtenBy) ?? []) {
+      prints.add(print);
+    }
+  }
+  return prints;
+}
+
 async function planUndo(core: Core, journal: Journal) {
   const found = await findRecords(core, journal);
-  const steps = await mapPaced(journal.steps, one => planUndoStep(one, found));
+  const merged = await printsMergedSince(core, journal);
+  const steps = await mapPaced(journal.steps, one =>
+    planUndoStep(one, found, merged),
+  );
   return { found, steps };
 }
 

@@ -1,0 +1,119 @@
+import {
+  adding,
+  everyone,
+  merging,
+  moving,
+} from '../../../test/support/batchPlans';
+import { TINY_JPEG } from '../../../test/support/everyFieldCard';
+import { everythingOn } from '../../../test/support/killablePhone';
+import { person } from '../../../test/support/people';
+import { startCore, testPhone } from '../../../test/support/testPhone';
+import { planDelete } from '../../domain/batches/planDelete';
+import { saveIfChanged } from '../../sync/autoSave';
+import { listBackups } from '../backups/catalog';
+import { readSavedCards } from '../backups/openBackup';
+import { readBook } from '../book/readBook';
+import { star } from '../favorites/stars';
+import { listBatches } from './journals';
+import { runBatch } from './runBatch';
+import { undoBatch } from './undoBatch';
+
+const mobile = '600111222';
+const ana = person('Ana Ruiz', { mobile });
+const starred = { favorite: { order: 0 } };
+
+const recordsOn = async phone => (await everythingOn(phone)).records;
+
+/** Resolves at the app's nth write to the address book, from which it never returns. */
+const killedAtWrite = (phone, nth, job) =>
+  new Promise<void>(killed => {
+    phone.contacts.afterWrite(() => --nth === 0 && new Promise(() => killed()));
+    job();
+  });
+
+describe('after a move that stopped between its copy and its delete', () => {
+  async function halfMoved() {
+    const { core, phone, recordIds } = await testPhone({ contacts: [ana] });
+    phone.contacts.failWrite(2);
+    const plan = moving(everyone(core)[0], phone.contacts.accounts.work);
+    return { core, phone, recordIds, ...(await runBatch(core, plan)) };
+  }
+
+  test('Undo brings back a source that was deleted by hand', async () => {
+    const { core, phone, recordIds, id } = await halfMoved();
+    await phone.contacts.remove(recordIds);
+    await undoBatch(core, id);
+    expect(await recordsOn(phone)).toMatchObject([
+      { name: 'Ana Ruiz', containerId: phone.contacts.accounts.cloud },
+    ]);
+  });
+
+  test('Undo passes the copy’s star to the source', async () => {
+    const { core, phone, id } = await halfMoved();
+    await star(core, [everyone(core)[1]]);
+    await undoBatch(core, id);
+    expect(await recordsOn(phone)).toMatchObject([starred]);
+  });
+});
+
+test('Undo asks before it removes an imported card that took in the original', async () => {
+  const { core, phone } = await testPhone({ contacts: [ana] });
+  const fuller = { ...ana.card, jobTitle: 'Chef' };
+  const steps = [adding(fuller, phone.contacts.accounts.cloud)];
+  const { id } = await runBatch(core, { kind: 'restore', steps });
+  await runBatch(core, merging([...everyone(core)].reverse()));
+  await expect(
+    undoBatch(core, id, { confirmEdited: async () => false }),
+  ).rejects.toThrow('cancelled');
+  expect(await recordsOn(phone)).toHaveLength(1);
+});
+
+test('Undo returns the photo of a deleted contact that is back with another', async () => {
+  const pictured = base64 =>
+    person('Ana Ruiz', { mobile, photo: { kind: 'inline', base64 } });
+  const { core, phone } = await testPhone({ contacts: [pictured(TINY_JPEG)] });
+  const { id } = await runBatch(core, planDelete(everyone(core)));
+  await phone.contacts.add([pictured('/9j/4AAA')]);
+  await undoBatch(core, id);
+  expect(await recordsOn(phone)).toMatchObject([
+    { card: { photo: TINY_JPEG } },
+  ]);
+});
+
+test('Undo leaves a star on a merged card that is already back', async () => {
+  const other = person('A Ruiz', { mobile, jobTitle: 'Chef' });
+  const { core, phone } = await testPhone({ contacts: [ana, other] });
+  const { id } = await runBatch(core, merging(everyone(core)));
+  await phone.contacts.add([other]);
+  await star(core, (await readBook(core)).contacts.slice(1));
+  await undoBatch(core, id);
+  expect((await recordsOn(phone)).filter(one => one.favorite)).toMatchObject([
+    { name: 'A Ruiz' },
+  ]);
+});
+
+test('a hidden namesake keeps its star when a kill is followed by limited access', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [ana, person('Ana Ruiz', { mobile: '611000000', star: 0 })],
+  });
+  const plan = planDelete(everyone(core).slice(0, 1));
+  await killedAtWrite(phone, 1, () => runBatch(core, plan));
+  await phone.contacts.setAccess('limited');
+  await listBatches(await startCore(phone));
+  await phone.contacts.setAccess('granted');
+  expect(await recordsOn(phone)).toMatchObject([starred]);
+});
+
+test('a background backup after a killed merge holds the survivor’s star', async () => {
+  const { core, phone } = await testPhone({
+    settings: { autoSave: true },
+    contacts: [ana, person('A Ruiz', { mobile, jobTitle: 'Chef', star: 0 })],
+  });
+  await killedAtWrite(phone, 2, () => runBatch(core, merging(everyone(core))));
+  const next = await startCore(phone);
+  await saveIfChanged(next);
+  const [newest] = await listBackups(next);
+  expect(await readSavedCards(next, newest)).toMatchObject([
+    { marks: starred },
+  ]);
+});
