@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import type { Card } from '../../src/domain/contact/types';
+import { card } from '../support/people';
+import { anyPick, choice, pick } from './choices';
+import type { Handset } from './handset';
+import type { Terms } from './oracle';
+import { isAbout, type Sight } from './sight';
+import {
+  anyKind,
+  anyName,
+  anySketch,
+  isPhoto,
+  tokensIn,
+  type Mint,
+} from './tokens';
+
+interface Surroundings {
+  handset: Handset;
+  sight: Sight;
+  mint: Mint;
+}
+
+const event = choice<Surroundings, Terms | void>();
+
+async function rewrite(
+  { handset, sight }: Surroundings,
+  which: number,
+  change: (card: Card) => Card,
+): Promise<Terms | void> {
+  const record = pick(sight.records, which);
+  if (!record) return;
+  let overwritten: string[] = [];
+  await handset.system.edit(record.id, held => {
+    const changed = change(held);
+    overwritten = record.tokens.filter(token =>
+      isPhoto(token)
+        ? changed.photo !== held.photo
+        : !tokensIn(changed).includes(token),
+    );
+    return changed;
+  });
+  return { removes: ({ what }) => overwritten.includes(what) };
+}
+
+const newValue = event(
+  'newValue',
+  { which: anyPick, kind: anyKind },
+  (around, { which, kind }) =>
+    rewrite(around, which, held => around.mint.withNew(held, kind)),
+);
+
+const rename = event(
+  'rename',
+  { which: anyPick, name: anyName },
+  (around, { which, name }) => {
+    const { givenName, familyName } = card(name);
+    return rewrite(around, which, held => ({ ...held, givenName, familyName }));
+  },
+);
+
+const deleteRecord = event(
+  'deleteRecord',
+  { which: anyPick },
+  async ({ handset, sight }, { which }) => {
+    const record = pick(sight.records, which);
+    if (!record) return;
+    const person = sight.people.find(one => one.records.includes(record))!;
+    await handset.system.remove([record.id]);
+    return {
+      removes: fact =>
+        record.tokens.includes(fact.what) ||
+        (person.records.length === 1 && isAbout(fact, person)),
+    };
+  },
+);
+
+const addRecord = event(
+  'addRecord',
+  { sketch: anySketch },
+  async ({ handset, mint }, { sketch }) => {
+    await handset.system.add([mint.record(sketch)]);
+  },
+);
+
+const changeIds = event('changeIds', {}, ({ handset }) =>
+  handset.system.changeIds(),
+);
+
+const limitAccess = event('limitAccess', {}, async ({ handset }) => {
+  if (handset.platform !== 'ios') return;
+  await handset.system.setAccess('limited');
+  await handset.attempt(handset.open);
+  await handset.system.setAccess('granted');
+});
+
+/** What other apps, a sync and the system do to the address book. */
+export const anyOutsideEvent = fc.oneof(
+  { arbitrary: changeIds, weight: 4 },
+  { arbitrary: newValue, weight: 3 },
+  rename,
+  deleteRecord,
+  addRecord,
+  limitAccess,
+);

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+import type { PhonePlatform } from '../../src/services/Device';
+import * as actions from './actions';
+import { anyMishap, createHandset, type Handset } from './handset';
+import { createOracle, type Oracle } from './oracle';
+import { anyOutsideEvent } from './outside';
+import { anySketch, createMint, type Mint } from './tokens';
+
+interface World {
+  handset: Handset;
+  mint: Mint;
+  /** A card has changed since the app last read the address book. */
+  hasUnseenChange: boolean;
+}
+
+type Drawn<Of> = Of extends fc.Arbitrary<infer Value> ? Value : never;
+type Command = fc.AsyncCommand<Oracle, World>;
+
+/** More writes than a batch on a phone this small makes. */
+const BATCH_WRITES = 18;
+
+const command = (labels: unknown[], run: Command['run']): Command => ({
+  check: () => true,
+  run,
+  toString: () => `\n  ${labels.filter(Boolean).join(' + ')}`,
+});
+
+const oneIn = <Value>(times: number, arbitrary: fc.Arbitrary<Value>) =>
+  fc.oneof(
+    { withCrossShrink: true },
+    { arbitrary: fc.constant(undefined), weight: times - 1 },
+    { arbitrary, weight: 1 },
+  );
+
+async function happen(
+  event: Drawn<typeof anyOutsideEvent>,
+  oracle: Oracle,
+  world: World,
+) {
+  // Nothing could tell who a card is once both its id and its details are new.
+  if (world.hasUnseenChange) await world.handset.open();
+  const terms = await event.make({ ...world, sight: oracle.sight() });
+  world.hasUnseenChange = true;
+  await oracle.check({ ...terms, isOutside: true });
+}
+
+const outside = anyOutsideEvent.map(event =>
+  command([event.label], (oracle, world) => happen(event, oracle, world)),
+);
+
+const restart = oneIn(2, anyMishap(5)).map(mishap =>
+  command(['restart', JSON.stringify(mishap)], async (oracle, { handset }) => {
+    await handset.restart(mishap);
+    await oracle.check({});
+  }),
+);
+
+/** An outside event may come between the preview and the tap that confirms it. */
+const byUser = (anyAction: typeof actions.edit, writes: number) =>
+  fc
+    .tuple(anyAction, oneIn(8, anyOutsideEvent), oneIn(2, anyMishap(writes)))
+    .map(([action, meanwhile, mishap]) =>
+      command(
+        [action.label, meanwhile?.label, JSON.stringify(mishap)],
+        async (oracle, world) => {
+          const { handset, mint } = world;
+          const core = await handset.open();
+          world.hasUnseenChange = false;
+          const sight = oracle.sight();
+          const intent = await action.make({ core, sight, mint });
+          if (!intent) return;
+          if (meanwhile) await happen(meanwhile, oracle, world);
+          const isDone = await handset.attempt(intent.confirm, mishap);
+          if (handset.isRunning()) await handset.open();
+          else world.hasUnseenChange ||= anyAction === actions.edit;
+          const adds = isDone && !meanwhile ? intent.adds : [];
+          await oracle.check({ ...intent, adds });
+        },
+      ),
+    );
+
+const anyCommand = fc.oneof(
+  { weight: 2, arbitrary: byUser(actions.edit, 2) },
+  { weight: 1, arbitrary: byUser(actions.star, 2) },
+  { weight: 1, arbitrary: byUser(actions.group, 2) },
+  { weight: 1, arbitrary: byUser(actions.backUp, 6) },
+  { weight: 2, arbitrary: byUser(actions.mergeAll, BATCH_WRITES) },
+  { weight: 2, arbitrary: byUser(actions.mergeSet, BATCH_WRITES) },
+  { weight: 2, arbitrary: byUser(actions.remove, BATCH_WRITES) },
+  { weight: 2, arbitrary: byUser(actions.move, BATCH_WRITES) },
+  { weight: 4, arbitrary: byUser(actions.restore, BATCH_WRITES) },
+  { weight: 5, arbitrary: byUser(actions.undo, 12) },
+  { weight: 4, arbitrary: outside },
+  { weight: 1, arbitrary: restart },
+);
+
+export const nothingIsLost = (platform: PhonePlatform) =>
+  fc.asyncProperty(
+    fc.array(anySketch, { minLength: 1, maxLength: 8, size: 'max' }),
+    fc.commands([anyCommand], { maxCommands: 16, size: 'max' }),
+    async (sketches, commands) => {
+      const mint = createMint();
+      const handset = await createHandset(platform, sketches.map(mint.record));
+      await handset.open();
+      const model = await createOracle(handset);
+      const real = { handset, mint, hasUnseenChange: false };
+      await fc.asyncModelRun(() => ({ model, real }), commands);
+    },
+  );
