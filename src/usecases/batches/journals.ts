@@ -92,8 +92,12 @@ export const withJournals = <Result>(core: Core, job: () => Promise<Result>) =>
     return job();
   });
 
-/** Waits for a running batch, and passes on the marks of one that was cut short. */
-export const settleBatches = (core: Core) => withJournals(core, async () => {});
+/**
+ * Waits for a running batch, and passes on the marks of one that was cut short. It
+ * never rejects, since trouble with a journal is no reason to go without a backup.
+ */
+export const settleBatches = (core: Core) =>
+  withJournals(core, async () => {}).catch(() => {});
 
 /** The batches of the last 30 days, newest first. One that a kill cut short is `stopped`. */
 export const listBatches = (core: Core) =>
