@@ -104,8 +104,13 @@ export function* matchCards(
   if (open.length === 0) return identical.flatMap(match => match ?? []);
 
   // The file's cards are divided too: they may show that a line is a family's,
-  // or that a contact fits two people.
-  const division = dividePeople<Card>([...contacts, ...open], () => false);
+  // or that a contact fits two people. A card's identical contact takes its place in
+  // the file's order, so that restoring the file does not change the division.
+  const everyone = new Set<Card>(contacts.filter(one => !taken.has(one)));
+  identical.forEach((match, at) =>
+    everyone.add(match?.kind === 'alreadyHere' ? match.contact : cards[at]),
+  );
+  const division = dividePeople([...everyone], () => false);
   const { people, shared } = yield* stretch(30, 60, division);
   const lookalikesOf = yield* stretch(60, 80, indexLookalikes(open, contacts));
 

@@ -3,6 +3,7 @@ import { backupText } from '../../../dev/book/commands/backup';
 import { prepareRestore, restoreFile } from '../../../dev/restoreFile';
 import { cardArbitrary } from '../../../test/support/cardArbitrary';
 import { everyFieldCard } from '../../../test/support/everyFieldCard';
+import { person } from '../../../test/support/people';
 import { backupOf, pickedFile } from '../../../test/support/restoring';
 import { testPhone } from '../../../test/support/testPhone';
 import { CARD_FIELDS } from '../../domain/contact/card';
@@ -70,3 +71,40 @@ test.each([
     },
   ),
 );
+
+const lookalikes = fc.array(
+  fc
+    .tuple(
+      fc.constantFrom(
+        'Mark Roman',
+        'Mary Roman',
+        'M Roman',
+        'Mark',
+        'Marc Roman',
+        '',
+      ),
+      fc.record(
+        {
+          mobile: fc.constantFrom('600111222', '+34 600 111 222', '600333444'),
+          email: fc.constantFrom('m@example.org', 'home@example.org'),
+          nameSuffix: fc.constantFrom('Jr.', 'Sr.'),
+          account: fc.constantFrom('work', 'sim'),
+        },
+        { requiredKeys: [] },
+      ),
+    )
+    .map(([name, fields]) => person(name, fields)),
+  { maxLength: 5 },
+);
+
+test('restoring a file twice adds nothing the second time', () =>
+  fc.assert(
+    fc.asyncProperty(lookalikes, lookalikes, async (saved, contacts) => {
+      const { core } = await testPhone({ platform: 'android', contacts });
+      const file = await pickedFile(core, await backupOf(saved));
+      await restoreFile(core, { file });
+      const { preview } = await prepareRestore(core, { file });
+      expect([...preview.missing, ...preview.doubtful]).toEqual([]);
+    }),
+    { numRuns: 200 },
+  ));
