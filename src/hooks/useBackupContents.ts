@@ -16,6 +16,7 @@ import {
   type CurrentCard,
   type SavedCard,
 } from '../usecases/backups/openBackup';
+import { LOCAL_READ } from './localRead';
 import { useBook, useCore, useSetting } from './useCore';
 import { useLocale } from './useLocale';
 
@@ -29,15 +30,6 @@ export interface BackupPerson extends Card {
   saved?: SavedCard;
   current?: CurrentCard;
 }
-
-// These results are large, and of no use once their screen has closed.
-const LOCAL_READ = {
-  networkMode: 'always',
-  staleTime: Infinity,
-  gcTime: 0,
-  retry: false,
-  structuralSharing: false,
-} as const;
 
 async function sorted(people: BackupPerson[], order: SortOrder) {
   const pinyin = sortsByPinyin(order) ? await pinyinFor(people) : undefined;

@@ -90,7 +90,11 @@ export function useRestoreReview(previewed: Previewed) {
     work,
     skipping,
     setReplace,
-    setContainerId,
+    /** Choosing again also gives an account that refused another try. */
+    chooseAccount(id?: string) {
+      setContainerId(id);
+      refusing.setMany(refusing.keys, false);
+    },
     start,
     leave,
   };

@@ -156,7 +156,13 @@ test('the last backup that had vanished contacts is offered', async ({
   await expect(shown(phone, '6 contacts have disappeared')).toBeVisible();
   await phone.tap('See who is missing');
   await expect(shown(phone, 'Edda Voss')).toBeVisible();
-  await expect(shown(phone, 'Bring back 6 contacts')).toBeVisible();
+  await phone.tap('Bring back 6 contacts');
+  await phone.tap('Restore 6 contacts');
+  await expect(shown(phone, 'Nobody has been deleted since')).toBeVisible();
+  expect(await phone.names()).toEqual(NAMES);
+  await phone.tap('Back');
+  await expect(shown(phone, 'Save every change')).toBeVisible();
+  await expect(shown(phone, 'have disappeared')).toHaveCount(0);
 });
 
 test('a backup is searched, shows a change, and is deleted', async ({

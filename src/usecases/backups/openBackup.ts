@@ -1,18 +1,17 @@
-import { crc32 } from '@exodus/bytes/crc.js';
-import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { compareCards, type Version } from '../../domain/changes/compareCards';
-import type { Contact, Photo } from '../../domain/contact/types';
+import type { Contact } from '../../domain/contact/types';
+import { PHOTO_IN_FILE } from '../../domain/restore/types';
 import type { Backup } from '../../repositories/backupCatalog';
 import { createPacer, runPaced, type JobOptions } from '../../services/pacing';
 import type { Core } from '../../store/core';
 import { readBook } from '../book/readBook';
+import { photoKeyOf, storedPhotoKey } from '../photoKeys';
 import { readVCardFile } from '../vcardFiles/readVCardFile';
 import { entryOf, markedBook } from './bookEntries';
 import { backupFile } from './catalog';
 
 /** Photos beyond this many characters stay in the file, and initials show. */
 const PHOTO_BUDGET = 12_000_000;
-const PHOTO_LEFT_IN_FILE: Photo = { kind: 'inline', base64: '' };
 
 export interface SavedCard extends Version {
   position: number;
@@ -21,9 +20,6 @@ export interface SavedCard extends Version {
 export interface CurrentCard extends Version {
   contact: Contact;
 }
-
-const photoKeyOf = (base64?: string) =>
-  base64 && `${base64.length}:${crc32(utf8fromString(base64))}`;
 
 /** A backup's cards, for looking at. Restoring reads the file itself. */
 export async function readSavedCards(
@@ -41,8 +37,7 @@ export async function readSavedCards(
           card.photo?.kind === 'inline' ? card.photo.base64 : undefined;
         room -= base64?.length ?? 0;
         saved.push({
-          card:
-            base64 && room < 0 ? { ...card, photo: PHOTO_LEFT_IN_FILE } : card,
+          card: base64 && room < 0 ? { ...card, photo: PHOTO_IN_FILE } : card,
           photoKey: photoKeyOf(base64),
           marks,
           accounts,
@@ -53,9 +48,6 @@ export async function readSavedCards(
   });
   return saved;
 }
-
-// The photo of an unchanged contact is the same object, and is read only once.
-const storedPhotoKeys = new WeakMap<Photo, string | undefined>();
 
 /** Who was deleted, changed or added since these cards were saved. */
 export async function compareWithToday(
@@ -70,11 +62,7 @@ export async function compareWithToday(
   for (const contact of book.contacts) {
     const entry = entryOf(book, contact);
     const { photo } = entry.card;
-    if (photo?.kind === 'stored' && !storedPhotoKeys.has(photo)) {
-      const base64 = await core.services.addressBook.readPhoto(photo.recordId);
-      storedPhotoKeys.set(photo, photoKeyOf(base64));
-    }
-    const photoKey = photo && storedPhotoKeys.get(photo);
+    const photoKey = photo && (await storedPhotoKey(core, photo));
     current.push({ ...entry, photoKey, contact });
     const pause = pace();
     if (pause) await pause;

@@ -10,7 +10,7 @@ import type { JobOptions } from '../../services/pacing';
 import type { NamedFile } from '../../services/Sharing';
 import type { Core } from '../../store/core';
 import { readVCardFile } from '../vcardFiles/readVCardFile';
-import { photoKeyOf } from './photoKeys';
+import { photoKeyOf } from '../photoKeys';
 
 export interface RestoreSource {
   file: NamedFile;

@@ -8,7 +8,7 @@ import { createPacer, runPaced, type JobOptions } from '../../services/pacing';
 import type { Core } from '../../store/core';
 import { readBook } from '../book/readBook';
 import { readMarks } from '../marks/readMarks';
-import { storedPhotoKey } from './photoKeys';
+import { storedPhotoKey } from '../photoKeys';
 
 /** Matching takes this share of the progress, and comparing photos the rest. */
 const MATCHING_PERCENT = 70;

@@ -19,6 +19,12 @@ export function MainButton({ review }: { review: RestoreReview }) {
       return t(hasGroup ? 'restore.start.join' : 'restore.start.group');
     }
     if (count === 0) return t('restore.start.marks');
+    if (added.length > 0 && replaced.length > 0) {
+      return t('restore.start.both', {
+        added: added.length,
+        replaced: replaced.length,
+      });
+    }
     const action = added.length === 0 ? 'replace' : purpose;
     return t(`restore.start.${action}`, { count });
   }

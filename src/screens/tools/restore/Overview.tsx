@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   CountTile,
   Notice,
@@ -12,6 +13,7 @@ import {
   TileGrid,
 } from '../../../components/ui';
 import type { RestoreReview } from '../../../hooks/useRestoreReview';
+import { space } from '../../../theme';
 import { MainButton } from './MainButton';
 import type { Listed, Part, Parts } from './parts';
 import { PersonDetails } from './PersonDetails';
@@ -97,12 +99,12 @@ export function Overview({ review, parts, onOpen }: OverviewProps) {
           aside={<TickAll people={parts.doubtful} skipping={review.skipping} />}
         >
           <RowGroup>{firstRows('doubtful')}</RowGroup>
-          <Text preset="detail" color="muted">
+          <Text preset="detail" color="muted" style={styles.hint}>
             {t('restore.hints.doubtful')}
           </Text>
         </Section>
       )}
-      {!isGroup && parts.differing.length > 0 && (
+      {parts.differing.length > 0 && (
         <Section title={t('restore.parts.differing')}>
           <RowGroup>
             <SwitchRow
@@ -126,7 +128,7 @@ export function Overview({ review, parts, onOpen }: OverviewProps) {
         />
       )}
       {markedCount + added.length + replaced.length > 0 && (
-        <Text preset="detail" color="muted" align="center">
+        <Text preset="detail" color="muted" style={styles.hint}>
           {t('batch.safeHint')}
         </Text>
       )}
@@ -134,3 +136,5 @@ export function Overview({ review, parts, onOpen }: OverviewProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: space.xs } });

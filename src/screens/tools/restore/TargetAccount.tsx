@@ -45,7 +45,7 @@ export function TargetAccount({ review }: { review: RestoreReview }) {
   );
   const namesAccounts = work.added.some(card => card.accounts);
   function choose(containerId?: string) {
-    review.setContainerId(containerId);
+    review.chooseAccount(containerId);
     setChoosing(false);
   }
 

@@ -20,10 +20,15 @@ export type Parts = Record<Part, Listed[]>;
 const hasRemarks = ({ notices, noteLines, losesNote }: FileCard) =>
   losesNote || notices.length + noteLines.length > 0;
 
-export const useParts = ({ file, preview }: Previewed) =>
+export const useParts = ({ source, file, preview }: Previewed) =>
   useMemo((): Parts => {
-    const differing = preview.present.filter(each => each.replacement);
-    const same = preview.present.filter(each => !each.replacement);
+    // Someone else's cards never overwrite the user's own.
+    const here =
+      source.purpose === 'group'
+        ? preview.present.map(each => ({ ...each, replacement: undefined }))
+        : preview.present;
+    const differing = here.filter(each => each.replacement);
+    const same = here.filter(each => !each.replacement);
     return {
       missing: preview.missing.map(entry => ({ entry })),
       present: differing
@@ -36,4 +41,4 @@ export const useParts = ({ file, preview }: Previewed) =>
       })),
       remarks: file.cards.filter(hasRemarks).map(entry => ({ entry })),
     };
-  }, [file, preview]);
+  }, [file, preview, source]);

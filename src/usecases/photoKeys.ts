@@ -1,7 +1,7 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
-import type { Photo } from '../../domain/contact/types';
-import type { Core } from '../../store/core';
+import type { Photo } from '../domain/contact/types';
+import type { Core } from '../store/core';
 
 /** Equal for equal photos, in a file or on the phone. */
 export const photoKeyOf = (base64?: string) =>
