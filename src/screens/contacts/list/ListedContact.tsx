@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ContactRow } from '../../../components/ContactRow';
 import { FavoriteMark } from '../../../components/FavoriteMark';
-import { Badge } from '../../../components/ui';
+import { Badge, Stack, Text } from '../../../components/ui';
 import { daysUntilBirthday } from '../../../domain/contact/birthday';
 import type { Contact, PartialDate } from '../../../domain/contact/types';
 import type { RowMatch } from '../../../hooks/useContactSearch';
@@ -17,18 +17,22 @@ import { SwipeToStar } from './SwipeToStar';
 
 function Countdown({ birthday }: { birthday: PartialDate }) {
   const { t } = useTranslation();
+  const format = useFormats();
   const count = daysUntilBirthday(birthday, useToday());
   const label =
     [t('contacts.birthday.today'), t('contacts.birthday.tomorrow')][count] ??
     t('contacts.birthday.inDays', { count });
   return (
-    <View style={styles.countdown}>
+    <Stack row wrap gap={0} style={styles.countdown}>
       <Badge
         icon="gift"
         tone={count === 0 ? 'warning' : 'accent'}
         label={label}
       />
-    </View>
+      <Text preset="detail" color="muted">
+        {format.partialDate(birthday)}
+      </Text>
+    </Stack>
   );
 }
 
@@ -46,7 +50,6 @@ export const ListedContact = memo(function ListedContact({
   showsBirthday,
   besideIndex,
 }: ListedContactProps) {
-  const format = useFormats();
   const routes = useRoutes();
   const { starred, label, toggle } = useStar(contact);
   const birthday = showsBirthday ? contact.birthday : undefined;
@@ -56,15 +59,9 @@ export const ListedContact = memo(function ListedContact({
         <ContactRow
           testID="contact"
           card={contact}
-          match={match}
-          subtitle={birthday && format.partialDate(birthday)}
-          trailing={
-            birthday ? (
-              <Countdown birthday={birthday} />
-            ) : (
-              starred && <FavoriteMark />
-            )
-          }
+          match={birthday ? { name: match?.name } : match}
+          subtitle={birthday && <Countdown birthday={birthday} />}
+          trailing={starred && <FavoriteMark />}
           style={besideIndex && styles.besideIndex}
           accessibilityActions={[{ name: 'star', label }]}
           onAccessibilityAction={toggle}
@@ -80,5 +77,5 @@ export const ListedContact = memo(function ListedContact({
 
 const styles = StyleSheet.create({
   besideIndex: { paddingEnd: INDEX_WIDTH + space.xs },
-  countdown: { maxWidth: '40%' },
+  countdown: { columnGap: space.sm },
 });
