@@ -64,7 +64,7 @@ test('a 29 February birthday falls on the 28th in an ordinary year', async ({
     system: { clockOffsetMs: new Date(2031, 1, 18, 12).getTime() - Date.now() },
   });
   await showBirthdays(phone);
-  await expect(rowsOf(phone)).toHaveText(/Lea Day.*February 29.*in 10 days/);
+  await expect(rowsOf(phone)).toHaveText(/Lea Day.*in 10 days.*February 29/);
 });
 
 test('search ranks and marks matches, and follows edits made elsewhere', async ({
