@@ -29,11 +29,15 @@ export function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { favorites } = useCore();
-  const [hasFavorites] = useState(() => favorites.getState().length > 0);
+  const { favorites, settings } = useCore();
+  // Right after access is granted, the user wants to see their contacts.
+  const [opensOnFavorites] = useState(
+    () =>
+      favorites.getState().length > 0 && !settings.getState().firstBackupDue,
+  );
   return (
     <Tab.Navigator
-      initialRouteName={hasFavorites ? 'Favorites' : 'Contacts'}
+      initialRouteName={opensOnFavorites ? 'Favorites' : 'Contacts'}
       backBehavior="initialRoute"
       screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
       screenOptions={{

@@ -4,6 +4,7 @@ scene('contacts', async (phone, capture) => {
   const { page } = phone;
   await phone.open();
   await phone.tab('Contacts');
+  await phone.tab('Contacts');
   await capture('contacts');
 
   const row = page.getByTestId('contact').nth(2);
@@ -27,6 +28,7 @@ scene('contacts', async (phone, capture) => {
 scene('contact filters', async (phone, capture) => {
   const { page, t, tap } = phone;
   await phone.open();
+  await phone.tab('Contacts');
   await phone.tab('Contacts');
   await tap(t('fields.company'));
   const companies = await phone.dialog();

@@ -4,6 +4,16 @@ import { scene } from '../support/scene';
 
 const soon = addDays(new Date(), 3);
 
+scene('the sample phone’s people', async (phone, capture) => {
+  await phone.open();
+  await capture('favorites');
+  await phone.page.getByText(/Amara/).click();
+  await capture('contact-with-photo');
+  await phone.tap(phone.t('common.back'));
+  await phone.tab('Groups');
+  await capture('groups-with-photos');
+});
+
 scene('favorites', async (phone, capture) => {
   await phone.open({
     contacts: [
