@@ -98,6 +98,21 @@ export function createAddressBook({
     return { ...update, current, card, photo };
   }
 
+  async function apply(
+    operations: readonly WriteOperation[],
+  ): Promise<string[]> {
+    if (operations.length === 0) return [];
+    try {
+      return await mapping.write(
+        port,
+        await Promise.all(operations.map(prepare)),
+      );
+    } catch (cause) {
+      await refusals.learn(cause, operations, readPage, apply);
+      throw new Problem('writeFailed', {}, { cause });
+    }
+  }
+
   return {
     getAccess,
     async requestAccess() {
@@ -139,18 +154,7 @@ export function createAddressBook({
     thumbnailUri: async contact =>
       contact.photo && system.thumbnailUri(contact),
     fit,
-    async apply(operations) {
-      if (operations.length === 0) return [];
-      try {
-        return await mapping.write(
-          port,
-          await Promise.all(operations.map(prepare)),
-        );
-      } catch (cause) {
-        await refusals.learn(cause, operations, readPage);
-        throw new Problem('writeFailed', {}, { cause });
-      }
-    },
+    apply,
     async link(recordIds) {
       const operations = mapping.linking(recordIds);
       if (operations.length === 0) return;

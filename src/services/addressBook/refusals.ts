@@ -1,5 +1,5 @@
 import type { ContactRecord, Container } from '../../domain/contact/types';
-import type { WriteOperation } from './AddressBook';
+import type { AddressBook, WriteOperation } from './AddressBook';
 
 // CNErrorCodeRecordNotWritable and CNErrorCodeParentContainerNotWritable, as NSError describes them.
 const RECORD_REFUSED = 'CNErrorDomain Code=206';
@@ -17,24 +17,37 @@ export function createRefusals() {
         ? { ...record, readOnly: true }
         : record,
 
-    /** Learns from a failed save, if only one record or account can be to blame. */
+    /** Learns from a failed save. If several could be to blame, each is saved as it is. */
     async learn(
       error: unknown,
       operations: readonly WriteOperation[],
       read: (ids: string[]) => Promise<ContactRecord[]>,
+      apply: AddressBook['apply'],
     ) {
       const isAccount = String(error).includes(ACCOUNT_REFUSED);
       if (!isAccount && !String(error).includes(RECORD_REFUSED)) return;
-      const targets: { id?: string; containerId: string }[] = [];
+      const records: ContactRecord[] = [];
+      const blamed = new Set<string | undefined>();
       for (const operation of operations) {
-        if (operation.type === 'create') targets.push(operation);
-        else if (operation.type === 'update') targets.push(operation.record);
-        else targets.push(...(await read([operation.recordId])));
+        if (operation.type === 'create') {
+          blamed.add(isAccount ? operation.containerId : undefined);
+        } else if (operation.type === 'update') records.push(operation.record);
+        else records.push(...(await read([operation.recordId])));
       }
-      const [suspect, ...others] = new Set(
-        targets.map(target => (isAccount ? target.containerId : target.id)),
+      const suspects = new Map(
+        records.map(record => [
+          isAccount ? record.containerId : record.id,
+          record,
+        ]),
       );
-      if (suspect && others.length === 0) refusedIds.add(suspect);
+      const [suspect, ...others] = new Set([...blamed, ...suspects.keys()]);
+      if (others.length > 0) {
+        for (const record of suspects.values()) {
+          await apply([{ type: 'update', record, card: record.card }]).catch(
+            () => {},
+          );
+        }
+      } else if (suspect) refusedIds.add(suspect);
     },
   };
 }

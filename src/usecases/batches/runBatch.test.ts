@@ -161,6 +161,22 @@ test('an iPhone account that refuses a card is no longer a target', async () => 
   expect(namesOn(core)).toEqual(['Ana Ruiz', 'Bo Lind']);
 });
 
+test('an iPhone learns which of two linked cards refused, and deletes the other', async () => {
+  const { core } = await testPhone({
+    contacts: [
+      person('Ana Ruiz', { linkKey: 'ana' }),
+      person('Ana at work', { linkKey: 'ana', account: 'readOnly' }),
+    ],
+  });
+  const deleteAna = () => runBatch(core, planDelete(everyone(core)));
+  expect(await deleteAna()).toMatchObject({ state: 'stopped' });
+  expect(await deleteAna()).toMatchObject({
+    state: 'finished',
+    exceptions: [{ reason: 'readOnly' }],
+  });
+  expect(namesOn(core)).toEqual(['Ana at work']);
+});
+
 test('streamed cards share writes, and the book is not read again', async () => {
   const { core, phone } = await testPhone();
   const { accounts, counters } = phone.contacts;
