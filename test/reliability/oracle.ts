@@ -97,6 +97,11 @@ export async function createOracle(handset: Handset) {
         debts.delete(undoes.id);
       }
     }
+    for (const { id, state } of now.batches) {
+      // The app offers to finish an Undo that was cut short.
+      const owed = state === 'undoing' ? debts.get(id)!.facts : [];
+      lost = lost.filter(fact => !(fact.of && isAmong(owed, fact)));
+    }
     if (undoes?.warned && backup) {
       debts.set(backup.id, {
         name: 'the backup before an Undo',

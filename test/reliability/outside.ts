@@ -4,11 +4,12 @@ import { card } from '../support/people';
 import { anyPick, choice, pick } from './choices';
 import type { Handset } from './handset';
 import type { Terms } from './oracle';
-import { isAbout, type Sight } from './sight';
+import { isAbout, tokensOf, type Sight } from './sight';
 import {
   anyKind,
   anyName,
   anySketch,
+  isPhone,
   isPhoto,
   tokensIn,
   type Mint,
@@ -65,11 +66,13 @@ const deleteRecord = event(
     const record = pick(sight.records, which);
     if (!record) return;
     const person = sight.people.find(one => one.records.includes(record))!;
+    // Records that keep none of the person's numbers need not keep the star.
+    const rest = tokensOf(person.records.filter(one => one !== record));
     await handset.system.remove([record.id]);
     return {
       removes: fact =>
         record.tokens.includes(fact.what) ||
-        (person.records.length === 1 && isAbout(fact, person)),
+        (!rest.some(isPhone) && isAbout(fact, person)),
     };
   },
 );

@@ -95,8 +95,8 @@ export const missingFrom = ({ people }: Sight, facts: Fact[]) =>
 
 /** Linked records are one card in a backup, and a card has one photo. */
 export function backedUpFacts({ records, people }: Sight) {
-  const hidden = people.flatMap(person =>
-    tokensOf(person.records).filter(isPhoto).slice(1),
-  );
-  return factsOf(records, people).filter(({ what }) => !hidden.includes(what));
+  const rivals = people
+    .map(person => tokensOf(person.records).filter(isPhoto))
+    .flatMap(photos => (new Set(photos).size > 1 ? photos : []));
+  return factsOf(records, people).filter(({ what }) => !rivals.includes(what));
 }

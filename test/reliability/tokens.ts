@@ -11,6 +11,7 @@ export const tokensIn = (card: Partial<Card>) => [
   ...new Set(JSON.stringify({ ...card, photo: undefined }).match(TOKEN)),
 ];
 
+export const isPhone = (token: string) => token.startsWith('600');
 export const isPhoto = (token: string) => token.startsWith(JPEG_START);
 
 const phone = (n: number) => ({ label: 'mobile', number: `${600100000 + n}` });
@@ -53,7 +54,14 @@ export const anySketch = fc.record({
   name: anyName,
   shared: fc.nat(SHARED.length + 1),
   kinds: fc.array(anyKind, { maxLength: 4 }),
-  account: fc.constantFrom('cloud', 'cloud', 'local', 'work', 'readOnly'),
+  account: fc.constantFrom(
+    'cloud',
+    'cloud',
+    'local',
+    'work',
+    'readOnly',
+    'sim',
+  ),
   linkKey: fc.constantFrom(undefined, undefined, undefined, 'one', 'two'),
   star: fc.option(fc.nat(9), { freq: 2, nil: undefined }),
   groups: fc.subarray(GROUPS),

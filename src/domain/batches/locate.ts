@@ -1,5 +1,6 @@
 import { pairOff } from '../changes/pairOff';
 import type { ContactRecord, Container } from '../contact/types';
+import { missingValues } from '../merging/missingValues';
 import {
   differsFrom,
   traceOf,
@@ -89,17 +90,24 @@ export function* locate(
   return new Map(pairs.map(([{ id }, { record }]) => [id, record]));
 }
 
+/** Under another id, a card that lacks some of its values may be a namesake's. */
+export function isStillThere({ id, card }: ContactRecord, located: Located) {
+  const now = located.get(id);
+  return !!now && (now.id === id || missingValues(card, now.card).length === 0);
+}
+
 function outcomeOf(
   step: JournalStep,
   located: Located,
   usedIds: ReadonlySet<string>,
 ): StepOutcome {
   const deletedIds = step.deletes
-    .map(record => record.id)
-    .filter(id => !located.has(id));
+    .filter(record => !isStillThere(record, located))
+    .map(record => record.id);
   const written = step.writes.map(({ before, after, onlyMarks }) => {
     const now = located.get(after.id);
-    if (!now) return null;
+    // A record that cannot be seen may have been overwritten.
+    if (!now) return before ? after : null;
     // The planned print stays, so that an edit since the interruption shows as one.
     if (!before) return usedIds.has(now.id) ? after : { ...after, id: now.id };
     const isWritten =

@@ -3,7 +3,7 @@ import type { ContactRecord } from '../contact/types';
 import { photoKey } from '../merging/mergeCards';
 import { missingValues } from '../merging/missingValues';
 import { differsFrom, type Journal, type JournalStep } from './journal';
-import type { Located } from './locate';
+import { isStillThere, type Located } from './locate';
 import { inheritedGroups } from './systemGroups';
 
 /** A record to write as it was: over `now`, or afresh if there is none. */
@@ -80,7 +80,7 @@ export function planUndoStep(
   }
   if (undo.reverts.length + undo.removals.length > 0) {
     // The user may have finished the job by hand, and only the copy is left.
-    const gone = kept.filter(({ id }) => !located.has(id));
+    const gone = kept.filter(record => !isStillThere(record, located));
     undo.restores.push(...gone.map(before => ({ before })));
   }
   return undo;

@@ -131,12 +131,15 @@ export async function returnMarks(
   const owners = new Map(
     journal.people.flatMap(p => p.traces.map(({ id }) => [id, p] as const)),
   );
+  const peopleOf = (step: JournalStep) => [
+    ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
+  ];
   const touched = await mapPaced(journal.steps, step => {
-    const people = [
-      ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
-    ];
+    const people = peopleOf(step);
     const records = people.flatMap(person => person.traces);
-    const known = [...people.map(p => p.marks), ...marksAddedBy(step)];
+    // A source that stayed passed nothing on.
+    const givers = peopleOf({ ...step, kept: [] });
+    const known = [...givers.map(p => p.marks), ...marksAddedBy(step)];
     const written = writtenBy(step);
     const current = written
       .flatMap(({ id }) => found.get(id) ?? [])

@@ -31,6 +31,18 @@ const killedAtWrite = (phone, nth, job) =>
     job();
   });
 
+async function startWithLimitedAccess(phone) {
+  await phone.contacts.setAccess('limited');
+  await listBatches(await startCore(phone));
+  await phone.contacts.setAccess('granted');
+}
+
+async function undoNewest(phone) {
+  const core = await startCore(phone);
+  const [{ id }] = await listBatches(core);
+  await undoBatch(core, id);
+}
+
 describe('after a move that stopped between its copy and its delete', () => {
   async function halfMoved() {
     const { core, phone, recordIds } = await testPhone({ contacts: [ana] });
@@ -98,10 +110,38 @@ test('a hidden namesake keeps its star when a kill is followed by limited access
   });
   const plan = planDelete(everyone(core).slice(0, 1));
   await killedAtWrite(phone, 1, () => runBatch(core, plan));
-  await phone.contacts.setAccess('limited');
-  await listBatches(await startCore(phone));
-  await phone.contacts.setAccess('granted');
+  await startWithLimitedAccess(phone);
   expect(await recordsOn(phone)).toMatchObject([starred]);
+});
+
+test('after a kill, a new namesake is not taken for the deleted contact', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Mike', { note: 'Plumber' })],
+  });
+  const plan = planDelete(everyone(core));
+  await killedAtWrite(phone, 1, () => runBatch(core, plan));
+  await phone.contacts.add([person('Mike', { note: 'Cousin' })]);
+  await undoNewest(phone);
+  const notes = (await recordsOn(phone)).map(({ card }) => card.note);
+  expect(notes).toEqual(['Cousin', 'Plumber']);
+});
+
+test('a card that was overwritten before a kill, and then hidden, can be put back', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Bo Lind'), ana],
+  });
+  const before = await recordsOn(phone);
+  const [, contact] = everyone(core);
+  const [record] = contact.records;
+  const card = { ...record.card, phones: [] };
+  const writes = [{ type: 'update' as const, record, card }];
+  const steps = [{ contacts: [contact], writes, deletes: [] }];
+  await killedAtWrite(phone, 1, () =>
+    runBatch(core, { kind: 'restore', steps }),
+  );
+  await startWithLimitedAccess(phone);
+  await undoNewest(phone);
+  expect(await recordsOn(phone)).toEqual(before);
 });
 
 test('a background backup after a killed merge holds the survivor’s star', async () => {
