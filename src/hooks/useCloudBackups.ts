@@ -87,7 +87,10 @@ export function useUploadObstacle({ id, state }: Backup) {
   const { t } = useTranslation();
   const account = useAccount();
   const online = useOnline();
-  const obstacle = useStore(useCore().cloud.queue, queue => queue.obstacle);
+  const obstacle = useStore(
+    useCore().cloud.queue,
+    queue => !queue.running && queue.obstacle,
+  );
   const refusal = account?.refusals[id];
   if (state === 'local' && refusal) {
     return describeError(t, new ApiError(refusal));

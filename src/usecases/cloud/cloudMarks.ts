@@ -1,4 +1,5 @@
 import type { Backup } from '../../repositories/backupCatalog';
+import { cloudListKey } from '../../store/cloudState';
 import type { Core } from '../../store/core';
 import { listBackups } from '../backups/catalog';
 import { callAs } from './calls';
@@ -45,6 +46,9 @@ export const mark = (
 
 export const markLocal = (core: Core, which: (backup: Backup) => boolean) =>
   restate(core, backup => which(backup) && { state: 'local' });
+
+export const refreshCloudList = (core: Core, uid: string) =>
+  core.cloud.queryClient.invalidateQueries({ queryKey: cloudListKey(uid) });
 
 async function idsInCloud(core: Core, uid: string, since: string) {
   const ids = new Set<string>();

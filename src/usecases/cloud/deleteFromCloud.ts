@@ -1,9 +1,8 @@
 import type { AccountApi } from '../../api/client';
 import type { Backup } from '../../repositories/backupCatalog';
-import { cloudListKey } from '../../store/cloudState';
 import type { Core } from '../../store/core';
 import { callAs, requireAccount, requireOnline } from './calls';
-import { compareWithCloud, markLocal } from './cloudMarks';
+import { compareWithCloud, markLocal, refreshCloudList } from './cloudMarks';
 import { signOut } from './session';
 
 /** Ahead of the uploads that wait for the lock. */
@@ -15,10 +14,9 @@ async function remove(
   which: (backup: Backup) => boolean,
   call: (api: AccountApi) => Promise<unknown>,
 ) {
-  const { listLock, queryClient } = core.cloud;
   requireOnline(core);
   try {
-    await listLock.runExclusive(async () => {
+    await core.cloud.listLock.runExclusive(async () => {
       // Before the call, since the server may delete and its answer get lost.
       await markLocal(core, which);
       await callAs(core, uid, call);
@@ -27,7 +25,7 @@ async function remove(
     compareWithCloud(core, uid).catch(() => {});
     throw error;
   }
-  await queryClient.invalidateQueries({ queryKey: cloudListKey(uid) });
+  await refreshCloudList(core, uid);
 }
 
 /** An upload that is still arriving would outlive the delete, so none may run. */

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/failures';
+import { ApiError, failedWith } from '../../api/failures';
 import type { CloudBackup } from '../../api/schemas';
 import { Problem } from '../../domain/problem';
 import type { JobOptions } from '../../services/pacing';
@@ -6,6 +6,7 @@ import type { NamedFile } from '../../services/Sharing';
 import type { Core } from '../../store/core';
 import { backupName } from '../backups/catalog';
 import { callAs, requireAccount } from './calls';
+import { markLocal, refreshCloudList } from './cloudMarks';
 
 const folderOf = (core: Core) => `${core.services.files.cacheDir}/cloud`;
 
@@ -24,7 +25,15 @@ export async function downloadBackup(
   await removeDownload(core);
   if ((await files.freeBytes()) < sizeBytes) throw new Problem('diskFull');
   await files.makeDir(folderOf(core));
-  await callAs(core, uid, api => api.download(id, path, options));
+  try {
+    await callAs(core, uid, api => api.download(id, path, options));
+  } catch (error) {
+    if (failedWith(error, 'notFound')) {
+      await markLocal(core, backup => backup.id === id);
+      await refreshCloudList(core, uid);
+    }
+    throw error;
+  }
   if ((await files.size(path)) !== sizeBytes) {
     await removeDownload(core);
     throw new ApiError('unreachable');

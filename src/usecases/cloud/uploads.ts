@@ -4,11 +4,16 @@ import { MAX_UPLOAD_BYTES, MAX_UPLOAD_CARDS } from '../../api/schemas';
 import { isProblem, Problem } from '../../domain/problem';
 import type { Backup } from '../../repositories/backupCatalog';
 import type { Progress } from '../../services/pacing';
-import { cloudListKey } from '../../store/cloudState';
 import type { Core } from '../../store/core';
 import { backupFile } from '../backups/catalog';
 import { callAs, requireAccount, requireOnline } from './calls';
-import { isFor, isQueued, mark, markLocal } from './cloudMarks';
+import {
+  isFor,
+  isQueued,
+  mark,
+  markLocal,
+  refreshCloudList,
+} from './cloudMarks';
 
 const QUICK_RETRIES = 1;
 
@@ -49,7 +54,7 @@ async function send(
     requireOnline(core);
     await onStart();
     await upload.mutate();
-    void queryClient.invalidateQueries({ queryKey: cloudListKey(uid) });
+    void refreshCloudList(core, uid);
   } finally {
     upload.reset();
     queue.setState({ running: undefined });
@@ -70,7 +75,9 @@ export const uploadQueued = (core: Core, uid: string, id: string) =>
     try {
       await send(core, uid, backup, () => mark(core, uid, 'uploading', isDue));
       await mark(core, uid, 'synced', isDue);
-      queue.setState({ obstacle: undefined });
+      if (!core.backups.catalog.getState().some(isQueued)) {
+        queue.setState({ obstacle: undefined });
+      }
     } catch (error) {
       const failure = failureOf(error);
       if (failure && !failure.retry && failure.kind !== 'signedOut') {

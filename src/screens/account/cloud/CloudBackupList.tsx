@@ -17,6 +17,8 @@ import { useRoutes } from '../../../navigation/routes';
 import { GUTTER, space } from '../../../theme';
 import { backUpNow } from '../../../usecases/backups/backUpNow';
 import { CloudBackupCard } from './CloudBackupCard';
+import { CloudPicture } from './CloudPicture';
+import { Hero } from './Hero';
 import { usePlan } from './usePlan';
 
 function NoBackups() {
@@ -46,10 +48,21 @@ function NoBackups() {
   );
 }
 
-function LockNotice() {
+function Header() {
   const { t } = useTranslation();
   const routes = useRoutes();
-  return usePlan().active ? null : (
+  if (usePlan().active) {
+    return (
+      <View style={styles.hero}>
+        <Hero
+          picture={<CloudPicture />}
+          title={t('cloud.ready')}
+          message={t('cloud.readyHint')}
+        />
+      </View>
+    );
+  }
+  return (
     <View style={styles.notice}>
       <Notice
         tone="warning"
@@ -115,7 +128,7 @@ export function CloudBackupList({ uid, onChoose }: CloudBackupListProps) {
       <List
         data={data}
         keyExtractor={backup => backup.id}
-        ListHeaderComponent={LockNotice}
+        ListHeaderComponent={Header}
         ListFooterComponent={hasNextPage ? <Skeleton rows={1} /> : null}
         onEndReached={() => hasNextPage && fetchNextPage()}
         renderItem={({ item }) => (
@@ -127,5 +140,6 @@ export function CloudBackupList({ uid, onChoose }: CloudBackupListProps) {
 }
 
 const styles = StyleSheet.create({
+  hero: { paddingHorizontal: space.md, paddingBottom: space.lg },
   notice: { paddingHorizontal: space.md, paddingBottom: GUTTER },
 });

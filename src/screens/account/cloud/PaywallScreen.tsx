@@ -117,7 +117,11 @@ export function PaywallScreen() {
           <Outcome data={order.data} error={order.error} />
           {!active && (
             <Button
-              label={t('paywall.subscribe')}
+              label={
+                price.isSuccess
+                  ? t('paywall.subscribeFor', { price: price.data })
+                  : t('paywall.subscribe')
+              }
               disabled={!price.isSuccess}
               {...orderButton(subscribe)}
             />
