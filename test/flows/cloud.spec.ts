@@ -1,0 +1,198 @@
+import { freshAddress, withBackend } from '../support/backend';
+import { expect, test } from '../support/fixtures';
+import { person } from '../support/people';
+import type { PhoneDriver } from '../support/phoneDriver';
+
+const open = withBackend();
+
+const NAMES = ['Ana Ruiz', 'Bob Stone', 'Cleo Marsh'];
+const contacts = NAMES.map((name, i) =>
+  person(name, { mobile: `60011122${i}` }),
+);
+
+/** Ends on Backups, signed in and not subscribed, with one backup in the cloud. */
+async function withUpload(phone: PhoneDriver) {
+  const cloud = await open(phone, { contacts });
+  await cloud.openBackups();
+  await phone.tap('Back up now');
+  await phone.tap('Upload to cloud', await cloud.openSheet());
+  await cloud.signIn();
+  await expect(cloud.shown('On this phone and in the cloud')).toBeVisible();
+  return cloud;
+}
+
+test('acceptance 6: cloud restore paywall', async ({ phone, secondPhone }) => {
+  const email = freshAddress();
+  const iphone = await withUpload(phone);
+  await phone.tap('Restore from cloud');
+  await expect(iphone.shown('$9.99 a year')).toBeVisible();
+  await phone.tap('Subscribe');
+  await expect(iphone.shown('Also on this phone')).toBeVisible();
+
+  await phone.restart();
+  await phone.tab('Tools');
+  await phone.tap('Settings');
+  await phone.tap('Add an email address');
+  await iphone.askForCode(email);
+  await iphone.enterMailedCode(email);
+  await expect(iphone.shown('Email address added')).toBeVisible();
+
+  const android = await open(secondPhone, {
+    platform: 'android',
+    contacts: [],
+  });
+  await android.openBackups();
+  await secondPhone.tap('Restore from cloud');
+  await android.askForCode(email);
+  await android.enterMailedCode(email);
+  await secondPhone.tap('Restore', await android.openSheet());
+  await secondPhone.tap('Add 3 contacts');
+  await expect.poll(secondPhone.names).toEqual(NAMES);
+});
+
+test('the e-mail code explains each mistake beside its field', async ({
+  phone,
+}) => {
+  const email = freshAddress();
+  const cloud = await open(phone, { contacts });
+  const error = phone.page.getByRole('alert').first();
+  await cloud.openBackups();
+  await phone.tap('Restore from cloud');
+  await cloud.askForCode('ana@');
+  await expect(error).toContainText('Enter an email address');
+  await cloud.askForCode(` ${email.toUpperCase()}`);
+  await (await cloud.field('signIn.code')).fill('12');
+  await phone.tap('Confirm code');
+  await expect(error).toContainText('Enter the 6 digits');
+
+  const [first] = await phone.run(
+    ({ phone }, to) => phone.cloud.readInbox(to),
+    email,
+  );
+  await phone.tap('Send a new code');
+  await cloud.see('signIn.resent');
+  await (await cloud.field('signIn.code')).fill(first.code!);
+  await expect(error).toContainText('That is not the code we sent');
+  await cloud.enterMailedCode(email);
+  await expect(cloud.shown('$9.99 a year')).toBeVisible();
+});
+
+test('the Paywall explains each answer of the store', async ({ phone }) => {
+  const cloud = await withUpload(phone);
+  await cloud.set({ storeAnswer: 'unreachable' });
+  await phone.tap('Restore from cloud');
+  await cloud.see('problems.storeUnreachable');
+  await cloud.set({ storeAnswer: 'cancelled' });
+  await phone.tap('Try again');
+  for (const storeAnswer of ['cancelled', 'refused', 'pending']) {
+    await cloud.set({ storeAnswer });
+    await phone.tap('Subscribe');
+    await cloud.see(`paywall.outcomes.${storeAnswer}`);
+  }
+  await phone.tap('Manage Subscription');
+  await phone.page.getByRole('link', { name: 'Terms of Use' }).click();
+  await expect
+    .poll(phone.links)
+    .toEqual([
+      'https://apps.apple.com/account/subscriptions',
+      expect.stringContaining('/terms'),
+    ]);
+
+  await phone.run(({ phone }) => phone.cloud.store.approvePending());
+  await expect(cloud.shown('Also on this phone')).toBeVisible();
+});
+
+test('a restore carries on after a 401 and a 403', async ({ phone }) => {
+  const cloud = await withUpload(phone);
+  await phone.tap('Restore from cloud');
+  await phone.tap('Subscribe');
+  await cloud.see('cloud.alsoHere');
+  await phone.run(({ phone }) => phone.cloud.store.lapse());
+  await cloud.setSwitches({ fault: '401' });
+
+  await phone.tap('Restore', await cloud.openSheet());
+  await cloud.see('signIn.apple');
+  await cloud.setSwitches({});
+  await cloud.signIn();
+  await expect(cloud.shown('Subscription ended')).toBeVisible();
+  await phone.tap('Subscribe');
+  await expect(cloud.shown('Nobody is missing from this phone')).toBeVisible();
+});
+
+test('offline, uploads wait and the cloud says so; locked backups can be deleted', async ({
+  phone,
+}) => {
+  const cloud = await withUpload(phone);
+  await phone.setSystem({ online: false });
+  await phone.tap('Back up now');
+  await phone.tap(
+    'Upload to cloud',
+    await cloud.openSheet('backups.states.local'),
+  );
+  await expect(cloud.shown('upload waiting')).toBeVisible();
+  await phone.tap('Restore from cloud');
+  await expect(
+    phone.page.getByRole('heading', { name: 'You’re offline' }),
+  ).toBeVisible();
+
+  await phone.setSystem({ online: true });
+  await cloud.see('paywall.title');
+  await phone.tap('Back');
+  const locked = phone.page.getByRole('button', { name: 'Locked' });
+  await expect(locked).toHaveCount(2);
+  await phone.tap('Delete from cloud', await cloud.openSheet());
+  await phone.page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(locked).toHaveCount(1);
+});
+
+test('the list loads further pages as it scrolls', async ({ phone }) => {
+  const cloud = await withUpload(phone);
+  await phone.run(async ({ app: { core } }) => {
+    const api = core.cloud.api.as((await core.cloud.session.read())!.token);
+    const [backup] = core.backups.catalog.getState();
+    for (let day = 1; day <= 55; day++) {
+      const createdAt = new Date(2020, 0, day, 12).toISOString();
+      const older = { ...backup, id: crypto.randomUUID(), createdAt };
+      await api.upload(older, `/documents/${backup.localPath}`, {});
+    }
+  });
+  await phone.tap('Restore from cloud');
+  await phone.tap('Subscribe');
+  await cloud.shown('Also on this phone').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3000);
+    await expect(cloud.shown('January 1, 2020')).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('a delete that met a 401 does not fall on another account', async ({
+  phone,
+}) => {
+  const cloud = await withUpload(phone);
+  const uid = () =>
+    phone.run(({ app }) => app.core.cloud.account.getState()?.uid);
+  const first = await uid();
+  async function deleteAccount() {
+    await phone.tap('Delete account');
+    const dialog = await phone.dialog();
+    await expect(dialog).toContainText('This does not cancel a subscription');
+    await phone.tap('Delete account', dialog);
+  }
+  await phone.restart();
+  await phone.tab('Tools');
+  await phone.tap('Settings');
+  await cloud.setSwitches({ fault: '401' });
+  await deleteAccount();
+  await cloud.see('signIn.apple');
+  await cloud.setSwitches({});
+  await cloud.set({ login: `other than ${first}` });
+  await cloud.signIn();
+
+  await expect(
+    phone.page.getByRole('button', { name: 'Delete account' }),
+  ).toBeEnabled();
+  expect([first, undefined]).not.toContain(await uid());
+  await deleteAccount();
+  await expect(cloud.shown('Account deleted')).toBeVisible();
+  expect(await uid()).toBeUndefined();
+});

@@ -1,0 +1,76 @@
+import { freshAddress, withBackend } from '../support/backend';
+import { scene } from '../support/scene';
+
+const open = withBackend();
+
+scene('account', async (phone, capture) => {
+  const { t, tap } = phone;
+  const email = freshAddress();
+  const cloud = await open(phone, { contacts: [] });
+  await phone.tab('Tools');
+  await tap(t('settings.title'));
+  await tap(t('account.signIn'));
+  await capture('account-sign-in');
+  await cloud.signInWithPlatform();
+  await cloud.see('addEmail.intro');
+  await capture('account-add-email');
+  await cloud.askForCode(email);
+  await tap(t('signIn.verify'));
+  await capture('account-code');
+  await cloud.enterMailedCode(email);
+
+  await tap(t('account.subscription'));
+  await cloud.shown(await t('addEmail.done')).waitFor({ state: 'hidden' });
+  await capture('account-paywall');
+  await cloud.set({ storeAnswer: 'pending' });
+  await tap(t('paywall.subscribe'));
+  await cloud.see('paywall.outcomes.pending');
+  await capture('account-paywall-pending');
+  await phone.run(({ phone }) => phone.cloud.store.approvePending());
+  await cloud.see('account.signOut');
+  await capture('account-settings');
+  await tap(t('account.subscription'));
+  await capture('account-subscribed');
+  await tap(t('common.back'));
+  await tap(t('account.deleteAccount'));
+  await capture('account-delete');
+});
+
+scene('cloud backups', async (phone, capture) => {
+  const { t, tap } = phone;
+  const cloud = await open(phone, { platform: 'android' });
+  await cloud.openBackups();
+  await tap(t('backups.fromCloud'));
+  await capture('cloud-sign-in-android');
+  await cloud.signIn();
+  await tap(t('paywall.subscribe'));
+  await cloud.see('cloud.empty');
+  await capture('cloud-empty');
+  await tap(t('cloud.backUpAndUpload'));
+  await cloud.see('upload.uploaded');
+  const sheet = await cloud.openSheet();
+  await capture('cloud-sheet');
+  await cloud.set({ bytesPerSecond: 20_000 });
+  await tap(t('backups.restore'), sheet);
+  await sheet.waitFor({ state: 'hidden' });
+  await capture('cloud-downloading');
+  await tap(t('common.cancel'));
+
+  await phone.run(({ phone }) => phone.cloud.store.lapse());
+  await phone.returnToApp();
+  await cloud.see('cloud.lockedTitle');
+  await capture('cloud-locked');
+  await phone.setSystem({ online: false });
+  await capture('cloud-offline');
+
+  await tap(t('common.back'));
+  await tap(t('backupStatus.backUpNow'));
+  await tap(t('upload.start'), await cloud.openSheet('backups.states.local'));
+  await sheet.waitFor({ state: 'hidden' });
+  await cloud.openSheet('backups.states.failed');
+  await capture('cloud-upload-waiting');
+  await tap(t('common.close'), sheet);
+  await phone.setSystem({ online: true });
+  await sheet.waitFor({ state: 'hidden' });
+  await capture('cloud-uploading');
+});
