@@ -33,6 +33,8 @@ export function BatchReportSheet() {
   const report = useStore(display, state => state.report);
   const heading = useHeading(report);
   useAnnouncement(heading.title);
+  // After a restore that stopped, "Restore" would read as "carry on".
+  const wasRestoring = report?.kind === 'restore';
 
   function close() {
     display.setState({ report: undefined });
@@ -52,11 +54,17 @@ export function BatchReportSheet() {
             }
           />
           <ExceptionList exceptions={report.exceptions} />
-          <Text color="secondary">{t('batch.restoreOffer')}</Text>
+          <Text color="secondary">
+            {t(
+              wasRestoring
+                ? 'recentChanges.effects.restore'
+                : 'batch.restoreOffer',
+            )}
+          </Text>
           <Stack>
             <Button
               icon="arrow-undo-outline"
-              label={t('batch.restore')}
+              label={t(wasRestoring ? 'common.undo' : 'batch.restore')}
               onPress={() => undo(report.id)}
             />
             <Button
