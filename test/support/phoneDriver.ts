@@ -81,7 +81,9 @@ export function drivePhone(page: Page, defaults: PhoneSetup = {}) {
     },
 
     tab: async (name: keyof TabRoutes) =>
-      page.getByRole('tab', { name: await t(`tabs.${name}`) }).click(),
+      page
+        .getByRole('tab', { name: await t(`tabs.${name}`), exact: true })
+        .click(),
 
     /** Taps the button whose label starts so, in the sheet or dialog if that has one. */
     async tap(label: string | Promise<string>, within: Page | Locator = page) {
