@@ -4,7 +4,7 @@ import { scene } from '../support/scene';
 const family = { groups: ['Family'] };
 
 scene('groups', async (phone, capture) => {
-  const { t, tap, page } = phone;
+  const { t, tap } = phone;
   await phone.open({
     contacts: [
       person('Ana Ruiz', {

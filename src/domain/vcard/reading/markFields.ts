@@ -28,7 +28,9 @@ const readCategories: PropertyReader = (draft, property) => {
 const readStar: PropertyReader = (draft, property) => {
   const [order, ...choices] = partsOf(property);
   const favorite: Marks['favorite'] = {
-    order: Number.isSafeInteger(Number(order)) ? Number(order) : lastOrder(draft),
+    order: Number.isSafeInteger(Number(order))
+      ? Number(order)
+      : lastOrder(draft),
   };
   CONTACT_ACTIONS.forEach((action, index) => {
     if (choices[index]) (favorite.choices ??= {})[action] = choices[index];
