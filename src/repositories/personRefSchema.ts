@@ -6,5 +6,5 @@ export const personRefSchema = z.object({
   recordIds: z.array(z.string()),
   name: z.string(),
   keys: z.array(z.string()),
-  print: z.string().optional(),
+  prints: z.array(z.string()).optional(),
 }) satisfies z.ZodType<PersonRef>;

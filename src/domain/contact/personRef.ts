@@ -12,8 +12,8 @@ export interface PersonRef {
   name: string;
   /** Normalized phones and emails. */
   keys: string[];
-  /** A hash of the whole card, which tells it from its look-alikes. */
-  print?: string;
+  /** A hash of each record's card, which tells it from its look-alikes. */
+  prints?: string[];
 }
 
 export const refName = (card: Card) => normalizeName(displayName(card));
@@ -26,12 +26,15 @@ export const refKeys = (card: Card) =>
 
 export const refPrint = (card: Card) => hashText(identicalKey(card));
 
+const printsOf = ({ records }: Contact) =>
+  records.map(record => refPrint(record.card)).sort();
+
 export const refTo = (contact: Contact): PersonRef => ({
   contactId: contact.id,
   recordIds: contact.records.map(record => record.id),
   name: refName(contact),
   keys: refKeys(contact),
-  print: refPrint(contact),
+  prints: printsOf(contact),
 });
 
 // Which of its linked records names a contact can change from one read to the next.
@@ -68,14 +71,19 @@ export function createPersonFinder(
   function sameDetails(ref: PersonRef) {
     byName ??= indexBy(byId.values(), namesOf);
     const namesakes = byName.get(ref.name) ?? [];
-    const identical = namesakes.find(one => refPrint(one) === ref.print);
+    const { prints = [] } = ref;
+    const identical = namesakes.find(
+      one => printsOf(one).join() === prints.join(),
+    );
     if (identical || !isWholeBook) return identical;
+    const inCommon = (contact: Contact) =>
+      sharedKeys(ref, contact) +
+      printsOf(contact).filter(print => prints.includes(print)).length;
     return namesakes
-      .filter(contact => sharedKeys(ref, contact) > 0)
+      .filter(contact => inCommon(contact) > 0)
       .sort(
         (a, b) =>
-          sharedKeys(ref, b) - sharedKeys(ref, a) ||
-          refKeys(a).length - refKeys(b).length,
+          inCommon(b) - inCommon(a) || refKeys(a).length - refKeys(b).length,
       )
       .at(0);
   }

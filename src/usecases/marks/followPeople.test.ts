@@ -79,12 +79,11 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
   test('they follow linked records that come back in another order', async () => {
     const linked = [
       person('Di Moss', {
-        ...contacts[3].card,
         linkKey: 'di',
         star: 0,
         groups: ['Family'],
       }),
-      person('Diana', { email: 'di@moss.test', linkKey: 'di' }),
+      person('Diana', { jobTitle: 'Chef', linkKey: 'di' }),
     ];
     const { core, phone } = await testPhone({ platform, contacts: linked });
     await phone.contacts.clear();
