@@ -20,8 +20,6 @@ interface RecordFormat<Value> {
   empty: Value;
 }
 
-export type StoredRecord<Value> = ReturnType<typeof createStoredRecord<Value>>;
-
 /**
  * One versioned value in AsyncStorage, readable as a zustand store. Its state
  * is `empty` until it has loaded, and changes only after a write succeeded.
