@@ -46,7 +46,7 @@ test('acceptance 6: cloud restore paywall', async ({ phone, secondPhone }) => {
   await android.askForCode(email);
   await android.enterMailedCode(email);
   await secondPhone.tap('Restore', await android.openSheet());
-  await secondPhone.tap('Add 3 contacts');
+  await secondPhone.tap('Restore 3 contacts');
   await expect.poll(secondPhone.names).toEqual(NAMES);
 });
 
