@@ -10,7 +10,7 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
-import { PRIVACY_URL, TERMS_URL } from '../../../config/legal';
+import { PRIVACY_URL, TERMS_URL } from '../../../config/release';
 import { isProblem } from '../../../domain/problem';
 import { useCloudGate } from '../../../hooks/useAccount';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
