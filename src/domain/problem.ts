@@ -1,4 +1,4 @@
-import type en from '../i18n/locales/en';
+import type en from '../i18n/locales/en.json';
 
 type WithoutPlural<Key> = Key extends `${infer Code}_${string}` ? Code : Key;
 

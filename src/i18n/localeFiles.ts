@@ -6,7 +6,7 @@ type Files = [texts: Promise<{ default: object }>, dates: Promise<Locale>];
 // Only the language in use is evaluated.
 const FILES: Record<Language, () => Files> = {
   en: () => [
-    import('./locales/en'),
+    import('./locales/en.json'),
     import('date-fns/locale/en-US').then(dates => dates.enUS),
   ],
   es: () => [

@@ -1,6 +1,6 @@
 import { createInstance, type TFunction } from 'i18next';
 import { isProblem } from '../domain/problem';
-import en from './locales/en';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
