@@ -3,20 +3,27 @@ import type { Card } from './types';
 const COMPARED_DIGITS = 9;
 const FEWEST_MATCHED_DIGITS = 6;
 
-// Hermes tests for a pattern much faster than it replaces one.
-const MAY_HAVE_DIACRITICS = /[^ -~\u4e00-\u9fff\uac00-\ud7a3]/;
+// Hermes tests for a pattern much faster than it replaces one. This passes over
+// the plain letters of ASCII, Cyrillic, Hebrew and Arabic, and kana, Han and Hangul.
+const MAY_HAVE_DIACRITICS =
+  /[^ -~а-ик-я\u05d0-\u05ea\u0627-\u064a\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
 const NOT_ASCII = /[^ -~]/;
 const UNTIDY_SPACE = /[^\S ]| {2}/;
+const ACCENTS = /[\u0300-\u036f]/g;
 // U+3099 and U+309A voice a kana: が is another syllable than か, not か with an accent.
 const DIACRITICS = /(?!\u3099|\u309a)\p{M}/gu;
 // Arabic-Indic, Persian and full-width digits: each run starts at a multiple of 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 
 /** Recomposes afterwards, so that Hangul syllables stay whole. */
-export const removeDiacritics = (text: string) =>
-  MAY_HAVE_DIACRITICS.test(text)
-    ? text.normalize('NFD').replace(DIACRITICS, '').normalize('NFC')
-    : text;
+export function removeDiacritics(text: string) {
+  if (!MAY_HAVE_DIACRITICS.test(text)) return text;
+  // Most marks are accents, and the pattern for all marks is several times slower.
+  const plainer = text.normalize('NFD').replace(ACCENTS, '');
+  return MAY_HAVE_DIACRITICS.test(plainer)
+    ? plainer.replace(DIACRITICS, '').normalize('NFC')
+    : plainer;
+}
 
 export const collapseSpaces = (text: string) =>
   (UNTIDY_SPACE.test(text) ? text.replace(/\s+/g, ' ') : text).trim();

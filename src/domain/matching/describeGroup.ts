@@ -36,7 +36,7 @@ export function describeGroup(
   containers: readonly Container[],
 ): ReviewItem {
   const sides = group.map(person => person.cards);
-  const contacts = sides.flat();
+  const contacts = ([] as Contact[]).concat(...sides);
   const contactIds = contacts.map(contact => contact.id);
   let evidence: Evidence[] | undefined;
   let doubts: Doubt[] | undefined;

@@ -139,6 +139,8 @@ export function isPersonal(holders: readonly Person[]) {
     const spelling = holder.names.map(name => name.key).join();
     if (checked.has(spelling)) return true;
     checked.add(spelling);
-    return holders.every(other => namesAgree(holder, other));
+    return holders.every(
+      other => other === holder || namesAgree(holder, other),
+    );
   });
 }

@@ -34,6 +34,7 @@ function* doubtfulGroups(
   people: readonly Member[],
   keptApart: KeptApart,
 ): Steps<Member[][]> {
+  if (people.length === 1) return [];
   const owners = indexBy(people, person => person.cards);
   const groups: Member[][] = [];
   const groupsWith = new Map<Member, Member[][]>();
@@ -65,6 +66,7 @@ function* doubtfulGroups(
   for (const crowd of crowds) {
     const runs = yield* stretch(100, 100, shortRuns(crowd));
     yield* stretch(100, 100, visit(runs, addRun));
+    yield { done: 1, total: 1 };
   }
   return groups;
 }

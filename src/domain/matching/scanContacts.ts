@@ -53,6 +53,7 @@ export function* scanContacts(
     const review = reviewItemsOf(set, containers, keptApart);
     const items = yield* stretch(from, percent, review);
     items.forEach(item => scan.items.push(item));
+    yield { done: percent, total: 100 };
   }
   return scan;
 }

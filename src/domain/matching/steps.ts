@@ -28,6 +28,7 @@ export function* visit<Item>(
   for (let done = 0; done < total;) {
     const end = Math.min(done + stride, total);
     for (; done < end; done++) handle(items[done], done);
-    yield { done, total };
+    // A report passes through every stretch around it, which is too dear for a few items.
+    if (done >= stride) yield { done, total };
   }
 }
