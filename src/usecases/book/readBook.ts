@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   contactsOf,
   linkRecords,
@@ -10,17 +11,25 @@ import { canRead, type BookState } from '../../store/bookStore';
 import type { Core } from '../../store/core';
 import { followPeople } from '../marks/followPeople';
 
+const REREAD_PAGE = 200;
+
 function listing(contacts: readonly Contact[]) {
   const byId = new Map<string, Contact>();
   for (const contact of contacts) byId.set(contact.id, contact);
   return { contacts, byId };
 }
 
-function sameOrFresh(known: Contact | undefined, fresh: Contact): Contact {
-  return known &&
-    JSON.stringify(known.records) === JSON.stringify(fresh.records)
-    ? known
-    : fresh;
+/** A record that has not changed stays the same object, so its copy is garbage at once. */
+function knownOrFresh(known: Contact | undefined, fresh: ContactRecord) {
+  return known?.records.find(record => isEqual(record, fresh)) ?? fresh;
+}
+
+/** So does a contact, which keeps all that has been derived from it valid. */
+function knownOrLinked(known: Contact | undefined, linked: ContactRecord[]) {
+  if (known && isEqual(known.records, linked)) return known;
+  // Linking may put the records in another order.
+  const fresh = linkRecords(linked);
+  return known && isEqual(known.records, fresh.records) ? known : fresh;
 }
 
 /** Shows some contacts while the first read is still under way. */
@@ -41,14 +50,17 @@ async function readContacts(core: Core, { signal, onProgress }: JobOptions) {
   const records: ContactRecord[] = [];
   await addressBook.readAll(async (page, total) => {
     if (isFirstRead && records.length === 0) showEarly(core, page);
-    records.push(...page);
+    const { byId } = core.book.getState();
+    records.push(
+      ...page.map(each => knownOrFresh(byId.get(each.contactId), each)),
+    );
     onProgress?.({ done: records.length, total });
     await pace();
   });
   const { byId } = core.book.getState();
   return mapPaced(
     recordsByContact(records),
-    ([id, linked]) => sameOrFresh(byId.get(id), linkRecords(linked)),
+    ([id, linked]) => knownOrLinked(byId.get(id), linked),
     signal,
   );
 }
@@ -87,6 +99,20 @@ export const readBook = (
     }
   });
 
+/** Reading a record brings those linked to it too, so pages can overlap. */
+async function readPaced({ services }: Core, ids: readonly string[]) {
+  const pace = createPacer();
+  const records = new Map<string, ContactRecord>();
+  for (let start = 0; start < ids.length; start += REREAD_PAGE) {
+    const page = ids.slice(start, start + REREAD_PAGE);
+    for (const record of await services.addressBook.readRecords(page)) {
+      records.set(record.id, record);
+    }
+    await pace();
+  }
+  return [...records.values()];
+}
+
 /**
  * Brings `core.book` up to date after a write by reading only the records that
  * were created, changed or deleted. Returns the contacts that now hold them.
@@ -101,9 +127,12 @@ export const rereadRecords = (core: Core, recordIds: readonly string[]) =>
     for (const contact of contacts.filter(isStale)) {
       for (const { id } of contact.records) stale.add(id);
     }
-    const records = await core.services.addressBook.readRecords([...stale]);
+    const records = await readPaced(core, [...stale]);
     for (const { id } of records) stale.add(id);
-    const fresh = contactsOf(records);
+    const fresh = await mapPaced(
+      recordsByContact(records).values(),
+      linkRecords,
+    );
     const freshIds = new Set(fresh.map(contact => contact.id));
     const { byId } = listing([
       ...contacts.filter(c => freshIds.has(c.id) || !isStale(c)),
