@@ -7,6 +7,7 @@ import {
   ChoiceRow,
   MarkedText,
   Row,
+  Text,
   type MarkedTextProps,
   type RowProps,
 } from './ui';
@@ -27,6 +28,15 @@ function hint(card: Card, name: string): MarkedTextProps | undefined {
   ].find(({ text }) => text !== '' && text !== name);
 }
 
+function NoName() {
+  const { t } = useTranslation();
+  return (
+    <Text preset="item" color="muted" numberOfLines={1}>
+      {t('common.noName')}
+    </Text>
+  );
+}
+
 /** A person in any list. */
 export function ContactRow({
   card,
@@ -35,22 +45,22 @@ export function ContactRow({
   subtitle,
   ...props
 }: ContactRowProps) {
-  const { t } = useTranslation();
   const name = displayName(card);
   const detail =
     match?.detail ?? (subtitle === undefined ? hint(card, name) : undefined);
   const row: RowProps = {
     ...props,
     leading: <Avatar card={card} />,
-    title: (
+    title: name ? (
       <MarkedText
         preset="item"
-        color={name ? 'text' : 'muted'}
         numberOfLines={1}
-        text={name || t('common.noName')}
+        text={name}
         ranges={match?.name}
         ltr={name === card.phones[0]?.number}
       />
+    ) : (
+      <NoName />
     ),
     subtitle: detail ? (
       <MarkedText preset="detail" color="muted" numberOfLines={1} {...detail} />

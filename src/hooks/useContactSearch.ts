@@ -20,6 +20,8 @@ export interface Search<Item> {
 
 const indexing = createDerivation(indexForSearch);
 
+const noMatch = () => undefined;
+
 /** The cards that match, best first; all of them, in order, for an empty query. */
 export function useContactSearch<Item extends Card>(
   cards: readonly Item[],
@@ -31,7 +33,7 @@ export function useContactSearch<Item extends Card>(
     () => ({
       query: '',
       results: cards,
-      matchOf: () => undefined,
+      matchOf: noMatch,
       status: 'idle',
     }),
     [cards],

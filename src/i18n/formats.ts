@@ -28,7 +28,13 @@ export function createFormats(
   clock: Clock,
 ) {
   const rtl = isRightToLeft(language);
-  const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+
+  // An Intl format is slow to make, and the first screen needs none.
+  let numbers: Intl.NumberFormat | undefined;
+  function number(value: number) {
+    numbers ??= new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+    return numbers.format(value);
+  }
 
   function dateFormat(options: Intl.DateTimeFormatOptions) {
     let format: Intl.DateTimeFormat | undefined;
@@ -76,14 +82,12 @@ export function createFormats(
         : date(noon.setFullYear(value.year));
     },
 
-    number: (value: number) => numbers.format(value),
+    number,
 
     size(bytes: number): string {
-      if (bytes >= 1e9)
-        return t('size.gb', { size: numbers.format(bytes / 1e9) });
-      if (bytes >= 1e6)
-        return t('size.mb', { size: numbers.format(bytes / 1e6) });
-      return t('size.kb', { size: numbers.format(Math.ceil(bytes / 1e3)) });
+      if (bytes >= 1e9) return t('size.gb', { size: number(bytes / 1e9) });
+      if (bytes >= 1e6) return t('size.mb', { size: number(bytes / 1e6) });
+      return t('size.kb', { size: number(Math.ceil(bytes / 1e3)) });
     },
 
     /** A phone number, an address or a file name. */

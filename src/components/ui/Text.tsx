@@ -1,8 +1,9 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { makeStyles, typePresets, useTheme, type ColorName } from '../../theme';
+import { makeStyles, typePresets, type ColorName } from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   preset?: keyof typeof typePresets;
@@ -18,20 +19,25 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[styles[preset], styles[align], { color: colors[color] }, style]}
+      style={[styles[preset], styles[align], inks[color], style]}
     />
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   ...typePresets,
   start: { textAlign: 'start', maxWidth: '100%' },
   center: { textAlign: 'center', maxWidth: '100%' },
   end: { textAlign: 'end', maxWidth: '100%' },
-}));
+});
+
+const useInks = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);

@@ -18,7 +18,7 @@ import { useContactActions } from '../../hooks/useContactActions';
 import type { RowMatch, Search } from '../../hooks/useContactSearch';
 import { useListFromTop } from '../../hooks/useListFromTop';
 import { useFormats } from '../../hooks/useLocale';
-import { useStar } from '../../hooks/useStar';
+import { useFavorite } from '../../hooks/useStar';
 import { useRoutes } from '../../navigation/routes';
 import { space } from '../../theme';
 
@@ -26,22 +26,27 @@ import { space } from '../../theme';
 const DRAW_DISTANCE = 64;
 const MATCHES_AT_A_TIME = 100;
 
-function MatchRow({ contact, match }: { contact: Contact; match?: RowMatch }) {
+interface MatchRowProps {
+  contact: Contact;
+  match?: RowMatch;
+  onCall(number: string): void;
+}
+
+function MatchRow({ contact, match, onCall }: MatchRowProps) {
   const { t } = useTranslation();
   const format = useFormats();
   const routes = useRoutes();
-  const { start } = useContactActions();
-  const { starred, choices } = useStar(contact);
+  const favorite = useFavorite(contact);
   const number =
     contact.phones.find(phone => phone.number === match?.detail?.text)
-      ?.number ?? targetFor(contact, 'call', choices)?.value;
+      ?.number ?? targetFor(contact, 'call', favorite?.choices)?.value;
   return (
     <Stack row gap={0} style={styles.match}>
       <ContactRow
         card={contact}
         match={match}
         subtitle={number && format.ltr(number)}
-        trailing={starred && <FavoriteMark />}
+        trailing={favorite ? <FavoriteMark /> : null}
         style={styles.fill}
         onPress={() =>
           routes.navigate('ContactDetail', { contactId: contact.id })
@@ -52,7 +57,7 @@ function MatchRow({ contact, match }: { contact: Contact; match?: RowMatch }) {
           icon="call-outline"
           variant="soft"
           label={t('actions.named.call', { name: format.name(contact) })}
-          onPress={() => start('call', number)}
+          onPress={() => onCall(number)}
         />
       )}
     </Stack>
@@ -86,6 +91,7 @@ export const MatchList = memo(function MatchList({
   matches: Search<Contact>;
 }) {
   const { t } = useTranslation();
+  const { start } = useContactActions();
   const list = useListFromTop<Contact>(query);
   const [limit, setLimit] = useState(MATCHES_AT_A_TIME);
   const shown = useMemo(() => results.slice(0, limit), [results, limit]);
@@ -101,7 +107,11 @@ export const MatchList = memo(function MatchList({
           data={shown}
           onEndReached={() => setLimit(shown.length + MATCHES_AT_A_TIME)}
           renderItem={({ item }) => (
-            <MatchRow contact={item} match={matchOf(item)} />
+            <MatchRow
+              contact={item}
+              match={matchOf(item)}
+              onCall={number => start('call', number)}
+            />
           )}
         />
       ) : status === 'indexing' ? (

@@ -10,7 +10,7 @@ import { displayName } from '../../domain/contact/names';
 import type { Contact } from '../../domain/contact/types';
 import { targetFor } from '../../domain/links/targets';
 import { useFormats } from '../../hooks/useLocale';
-import { useStar } from '../../hooks/useStar';
+import { useFavorite } from '../../hooks/useStar';
 import { useRoutes } from '../../navigation/routes';
 import { GUTTER, makeStyles, radius, space } from '../../theme';
 
@@ -35,7 +35,7 @@ export const FavoriteCard = memo(
     const styles = useStyles();
     const format = useFormats();
     const routes = useRoutes();
-    const { choices } = useStar(contact);
+    const choices = useFavorite(contact)?.choices;
     const name = format.name(contact);
     const target =
       targetFor(contact, 'call', choices) ??

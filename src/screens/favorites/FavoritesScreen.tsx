@@ -24,6 +24,7 @@ import { FavoriteCard, LIFT_DELAY_MS, MOVES, type Move } from './FavoriteCard';
 import { FavoriteOptions } from './FavoriteOptions';
 import { SystemStarsOffer } from './SystemStarsOffer';
 import { useFavoritePeople } from './useFavoritePeople';
+import { useFewAtATime } from './useFewAtATime';
 
 export function FavoritesScreen() {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function FavoritesScreen() {
   const attempt = useAttempt();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   const { people, ids, waiting } = useFavoritePeople();
+  const drawn = useFewAtATime(people);
   const systemStarsOffered = useSetting('systemStarsOffered');
   const [optionsId, setOptionsId] = useState<string>();
   const opened = people.find(contact => contact.id === optionsId);
@@ -96,7 +98,7 @@ export function FavoritesScreen() {
           </EmptyState>
         ) : (
           <Sortable.Grid
-            data={people}
+            data={drawn}
             renderItem={renderCard}
             scrollableRef={scrollView}
             rowGap={GUTTER}

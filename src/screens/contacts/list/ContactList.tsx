@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoResults } from '../../../components/ContactChecklist';
@@ -14,6 +14,7 @@ import type { Listing } from '../../../domain/listing/sorting';
 import type { Search } from '../../../hooks/useContactSearch';
 import { useBook } from '../../../hooks/useCore';
 import { useListFromTop } from '../../../hooks/useListFromTop';
+import { useStarring } from '../../../hooks/useStar';
 import { makeStyles, space } from '../../../theme';
 import { LetterIndex } from './LetterIndex';
 import { ListedContact } from './ListedContact';
@@ -44,6 +45,30 @@ function withLetters({ cards, sections }: Listing<Contact>) {
   };
 }
 
+const typeOfItem = (item: Item) => typeof item;
+
+function LetterHeading({ letter }: { letter: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" aria-level={2} preset="label" color="accent">
+        {letter}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+function Total({ count }: { count?: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return count === undefined ? null : (
+    <Text preset="detail" color="muted" align="center" style={styles.total}>
+      {t('common.contactCount', { count })}
+    </Text>
+  );
+}
+
 function NobodyFits({ onClear }: { onClear(): void }) {
   const { t } = useTranslation();
   return (
@@ -70,7 +95,6 @@ export const ContactList = memo(function ContactList({
   search,
   filtering,
 }: ContactListProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { passed, filters } = filtering;
   const isReading = useBook(book => book.status === 'loading');
@@ -81,16 +105,35 @@ export const ContactList = memo(function ContactList({
   const hasIndex = isWhole && passed.length >= FEWEST_FOR_INDEX;
   const isGrowing = isReading || search.status === 'indexing';
 
+  const starring = useStarring();
+  const { matchOf } = search;
+  const showsBirthday = filters.upcomingBirthday;
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      typeof item === 'string' ? (
+        <LetterHeading letter={item} />
+      ) : (
+        <ListedContact
+          contact={item}
+          match={matchOf(item)}
+          showsBirthday={showsBirthday}
+          besideIndex={hasIndex}
+          starring={starring}
+        />
+      ),
+    [hasIndex, matchOf, showsBirthday, starring],
+  );
+
+  const total = isWhole ? passed.length : undefined;
+  const footer = useMemo(
+    () => (isGrowing ? <Skeleton rows={3} /> : <Total count={total} />),
+    [isGrowing, total],
+  );
   const nobody = filtering.isActive ? (
     <NobodyFits onClear={filtering.clear} />
   ) : (
     <NoResults />
   );
-  const total = isWhole ? (
-    <Text preset="detail" color="muted" align="center" style={styles.total}>
-      {t('common.contactCount', { count: passed.length })}
-    </Text>
-  ) : null;
 
   return (
     <View style={styles.fill}>
@@ -101,26 +144,10 @@ export const ContactList = memo(function ContactList({
         data={isWhole ? lettered.items : passed}
         stickyHeaderIndices={isWhole ? lettered.headerRows : undefined}
         showsVerticalScrollIndicator={!hasIndex}
-        getItemType={item => typeof item}
+        getItemType={typeOfItem}
         ListEmptyComponent={isGrowing ? null : nobody}
-        ListFooterComponent={isGrowing ? <Skeleton rows={3} /> : total}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <View style={styles.header}>
-              <Text role="heading" aria-level={2} preset="label" color="accent">
-                {item}
-              </Text>
-              <View style={styles.rule} />
-            </View>
-          ) : (
-            <ListedContact
-              contact={item}
-              match={search.matchOf(item)}
-              showsBirthday={filters.upcomingBirthday}
-              besideIndex={hasIndex}
-            />
-          )
-        }
+        ListFooterComponent={footer}
+        renderItem={renderItem}
       />
       {hasIndex && (
         <LetterIndex stops={lettered.stops} onPick={({ row }) => jumpTo(row)} />

@@ -9,19 +9,26 @@ import type { Filtering } from './useFiltering';
 
 type SheetName = ValueField | 'created';
 
-/** The four filters. Three of them open a sheet of choices. */
-export const FilterChips = memo(function FilterChips({
-  filtering,
-}: {
-  filtering: Filtering;
-}) {
+function useTitles() {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<SheetName>();
-  const { filters, change } = filtering;
-
-  const titleOf = (name: SheetName) =>
+  return (name: SheetName) =>
     t(name === 'created' ? 'filters.created' : `fields.${name}`);
+}
 
+interface ChipsProps extends Pick<Filtering, 'filters' | 'change'> {
+  open?: SheetName;
+  onOpen(name: SheetName): void;
+}
+
+// Unlike the sheet, the chips do not change with each key of a search.
+const Chips = memo(function Chips({
+  filters,
+  change,
+  open,
+  onOpen,
+}: ChipsProps) {
+  const { t } = useTranslation();
+  const titleOf = useTitles();
   const sheetChip = (name: SheetName, value: string | undefined) => (
     <Chip
       role="button"
@@ -33,9 +40,43 @@ export const FilterChips = memo(function FilterChips({
       label={value ?? titleOf(name)}
       selected={value !== undefined}
       trailingIcon="chevron-down"
-      onPress={() => setOpen(name)}
+      onPress={() => onOpen(name)}
     />
   );
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {sheetChip('company', filters.company)}
+      {sheetChip('jobTitle', filters.jobTitle)}
+      <Chip
+        icon={filters.upcomingBirthday ? 'gift' : 'gift-outline'}
+        label={t('filters.upcomingBirthday')}
+        selected={filters.upcomingBirthday === true}
+        onPress={() => change({ upcomingBirthday: !filters.upcomingBirthday })}
+      />
+      {sheetChip(
+        'created',
+        filters.created && t(`filters.periods.${filters.created}`),
+      )}
+    </ScrollView>
+  );
+});
+
+/** The four filters. Three of them open a sheet of choices. */
+export const FilterChips = memo(function FilterChips({
+  filtering,
+}: {
+  filtering: Filtering;
+}) {
+  const { t } = useTranslation();
+  const titleOf = useTitles();
+  const [open, setOpen] = useState<SheetName>();
+  const { filters, change } = filtering;
 
   function choose(changes: Filters) {
     change(changes);
@@ -44,27 +85,7 @@ export const FilterChips = memo(function FilterChips({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {sheetChip('company', filters.company)}
-        {sheetChip('jobTitle', filters.jobTitle)}
-        <Chip
-          icon={filters.upcomingBirthday ? 'gift' : 'gift-outline'}
-          label={t('filters.upcomingBirthday')}
-          selected={filters.upcomingBirthday === true}
-          onPress={() =>
-            change({ upcomingBirthday: !filters.upcomingBirthday })
-          }
-        />
-        {sheetChip(
-          'created',
-          filters.created && t(`filters.periods.${filters.created}`),
-        )}
-      </ScrollView>
+      <Chips filters={filters} change={change} open={open} onOpen={setOpen} />
       <Sheet
         visible={open !== undefined}
         title={open ? titleOf(open) : ''}

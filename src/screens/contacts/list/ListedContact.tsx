@@ -8,7 +8,7 @@ import { daysUntilBirthday } from '../../../domain/contact/birthday';
 import type { Contact, PartialDate } from '../../../domain/contact/types';
 import type { RowMatch } from '../../../hooks/useContactSearch';
 import { useFormats } from '../../../hooks/useLocale';
-import { useStar } from '../../../hooks/useStar';
+import { useFavorite, type Starring } from '../../../hooks/useStar';
 import { useToday } from '../../../hooks/useToday';
 import { useRoutes } from '../../../navigation/routes';
 import { space } from '../../../theme';
@@ -41,6 +41,7 @@ interface ListedContactProps {
   match?: RowMatch;
   showsBirthday?: boolean;
   besideIndex: boolean;
+  starring: Starring;
 }
 
 /** A row of the Contacts tab: a tap opens the contact, and a swipe flips its star. */
@@ -49,9 +50,12 @@ export const ListedContact = memo(function ListedContact({
   match,
   showsBirthday,
   besideIndex,
+  starring,
 }: ListedContactProps) {
   const routes = useRoutes();
-  const { starred, label, toggle } = useStar(contact);
+  const starred = useFavorite(contact) !== undefined;
+  const label = starring.label(starred);
+  const toggle = () => starring.toggle(contact);
   const birthday = showsBirthday ? contact.birthday : undefined;
   return (
     <SwipeToStar starred={starred} onSwipe={toggle}>

@@ -59,8 +59,9 @@ export function ResultBar({ search, filtering }: ResultBarProps) {
   const { t } = useTranslation();
   const { passed, isActive } = filtering;
   const isNarrowed = isActive || search.status !== 'idle';
-  const count = t('common.contactCount', { count: passed.length });
-  useAnnouncement(isNarrowed && search.status !== 'indexing' && count);
+  const count =
+    isNarrowed && t('common.contactCount', { count: passed.length });
+  useAnnouncement(search.status !== 'indexing' && count);
   if (!isNarrowed || passed.length === 0) return null;
   return (
     <Stack row wrap gap={0} style={styles.bar}>

@@ -1,4 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -17,6 +26,54 @@ const FARTHEST = 112;
 
 type Phase = 'resting' | 'dragged' | 'armed';
 
+const ContentContext = createContext<ReactNode>(null);
+
+const Content = () => useContext(ContentContext);
+
+interface PullableProps {
+  onPhase(phase: Phase): void;
+  onSwipe(): void;
+}
+
+/**
+ * Each render would send the gesture to the native side again. The content comes
+ * by context, so that recycling a row does not render this.
+ */
+const Pullable = memo(function Pullable({ onPhase, onSwipe }: PullableProps) {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const pan = usePanGesture({
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      offset.set(Math.max(-FARTHEST, Math.min(translationX, FARTHEST)));
+      const isFar = Math.abs(translationX) >= TRIGGER_DISTANCE;
+      scheduleOnRN(onPhase, isFar ? 'armed' : 'dragged');
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      if (!canceled && Math.abs(offset.get()) >= TRIGGER_DISTANCE)
+        scheduleOnRN(onSwipe);
+      offset.set(
+        withTiming(0, { duration: 200 }, () =>
+          scheduleOnRN(onPhase, 'resting'),
+        ),
+      );
+    },
+  });
+  const pulled = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={[styles.front, pulled]}>
+        <Content />
+      </Animated.View>
+    </GestureDetector>
+  );
+});
+
 interface SwipeToStarProps {
   starred: boolean;
   onSwipe(): void;
@@ -29,32 +86,13 @@ interface SwipeToStarProps {
  */
 export function SwipeToStar({ starred, onSwipe, children }: SwipeToStarProps) {
   const styles = useStyles();
-  const offset = useSharedValue(0);
   const [phase, setPhase] = useState<Phase>('resting');
 
-  const pan = usePanGesture({
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      offset.set(Math.max(-FARTHEST, Math.min(translationX, FARTHEST)));
-      const isFar = Math.abs(translationX) >= TRIGGER_DISTANCE;
-      scheduleOnRN(setPhase, isFar ? 'armed' : 'dragged');
-    },
-    onDeactivate: ({ canceled }) => {
-      'worklet';
-      if (!canceled && Math.abs(offset.get()) >= TRIGGER_DISTANCE)
-        scheduleOnRN(onSwipe);
-      offset.set(
-        withTiming(0, { duration: 200 }, () =>
-          scheduleOnRN(setPhase, 'resting'),
-        ),
-      );
-    },
+  const latestOnSwipe = useRef(onSwipe);
+  useEffect(() => {
+    latestOnSwipe.current = onSwipe;
   });
-  const pulled = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-  }));
+  const swipe = useCallback(() => latestOnSwipe.current(), []);
 
   // The star shows what letting go would leave.
   const isArmed = phase === 'armed';
@@ -79,11 +117,9 @@ export function SwipeToStar({ starred, onSwipe, children }: SwipeToStarProps) {
           {star}
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={[styles.front, pulled]}>
-          {children(phase !== 'resting')}
-        </Animated.View>
-      </GestureDetector>
+      <ContentContext value={children(phase !== 'resting')}>
+        <Pullable onPhase={setPhase} onSwipe={swipe} />
+      </ContentContext>
     </View>
   );
 }

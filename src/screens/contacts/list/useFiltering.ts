@@ -14,6 +14,11 @@ export function useFiltering(contacts: readonly Contact[]) {
   const firstSeen = useStore(useCore().firstSeen);
   const now = useToday();
 
+  const change = useCallback(
+    (changes: Filters) => setFilters(chosen => ({ ...chosen, ...changes })),
+    [],
+  );
+
   /** Who would pass after these changes. */
   const preview = useCallback(
     (changes?: Filters) =>
@@ -31,9 +36,9 @@ export function useFiltering(contacts: readonly Contact[]) {
       preview,
       passed: preview(),
       isActive: Object.values(filters).some(Boolean),
-      change: (changes: Filters) => setFilters({ ...filters, ...changes }),
+      change,
       clear: () => setFilters({}),
     }),
-    [filters, preview],
+    [change, filters, preview],
   );
 }
