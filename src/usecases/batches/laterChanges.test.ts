@@ -104,6 +104,16 @@ test('Undo leaves a star on a merged card that is already back', async () => {
   ]);
 });
 
+test('Undo leaves a star that the survivor of a stopped merge got from the user', async () => {
+  const other = person('A Ruiz', { mobile, jobTitle: 'Chef', star: 0 });
+  const { core, phone } = await testPhone({ contacts: [ana, other] });
+  phone.contacts.failWrite(2);
+  const { id } = await runBatch(core, merging(everyone(core)));
+  await star(core, everyone(core));
+  await undoBatch(core, id);
+  expect(core.favorites.getState()).toHaveLength(2);
+});
+
 test('a hidden namesake keeps its star when a kill is followed by limited access', async () => {
   const { core, phone } = await testPhone({
     contacts: [ana, person('Ana Ruiz', { mobile: '611000000', star: 0 })],
