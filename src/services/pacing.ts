@@ -2,6 +2,11 @@ import { Problem } from '../domain/problem';
 
 // A phone wakes timers once a frame, so much shorter slices would mostly wait.
 const SLICE_MS = 24;
+// The tap that starts a job is drawn in the same turn as its first slice.
+const FIRST_SLICE_MS = 4;
+
+// All jobs run on one thread. With a clock each, the slices of one after another would add up.
+let sliceEnd = 0;
 
 export interface Progress {
   done: number;
@@ -18,13 +23,14 @@ export interface JobOptions {
  * the screen draw when a slice is used up, and throws `cancelled` after an abort.
  */
 export function createPacer(signal?: AbortSignal) {
-  let sliceStart = Date.now();
+  const isThreadIdle = Math.abs(Date.now() - sliceEnd) > SLICE_MS;
+  if (isThreadIdle) sliceEnd = Date.now() + FIRST_SLICE_MS;
   return function pace(): Promise<void> | undefined {
     if (signal?.aborted) throw new Problem('cancelled');
-    if (Date.now() - sliceStart < SLICE_MS) return undefined;
+    if (Date.now() < sliceEnd) return undefined;
     return new Promise(resolve => {
       setTimeout(() => {
-        sliceStart = Date.now();
+        sliceEnd = Date.now() + SLICE_MS;
         resolve();
       }, 0);
     });
