@@ -79,6 +79,7 @@ export async function createOracle(handset: Handset) {
         .filter(({ what, of }) => !of || now.lists.includes(what))
         .filter(isWanted);
       debt.expendable.push(...had.filter(fact => !isWanted(fact)));
+      debt.absorbed = debt.absorbed.filter(isWanted);
       if (isOutside) debt.expendable.push(...marksGained(before, now));
     }
 

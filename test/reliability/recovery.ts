@@ -14,7 +14,9 @@ export type Recovery = (handset: Handset) => AsyncIterable<Sight>;
 export const byUndo = (batchId: string): Recovery =>
   async function* (handset) {
     const copy = await handset.copy();
-    await undoBatch(copy.core, batchId);
+    const { error } = await undoBatch(copy.core, batchId);
+    // The app offers to try again, and by then knows of a read-only account.
+    if (error) await undoBatch(copy.core, batchId);
     await readBook(copy.core);
     yield look(copy);
   };

@@ -109,14 +109,18 @@ function outcomeOf(
     // A record that cannot be seen may have been overwritten.
     if (!now) return before ? after : null;
     // The planned print stays, so that an edit since the interruption shows as one.
-    if (!before) return usedIds.has(now.id) ? after : { ...after, id: now.id };
+    const seen = {
+      ...after,
+      photoPrint: after.photoPrint ?? traceOf(now).photoPrint,
+    };
+    if (!before) return usedIds.has(now.id) ? seen : { ...seen, id: now.id };
     const isWritten =
       onlyMarks ||
       deletedIds.length > 0 ||
       differsFrom(traceOf(before), now) ||
       before.systemStarred !== now.systemStarred ||
       before.systemGroups?.length !== now.systemGroups?.length;
-    return isWritten ? after : null;
+    return isWritten ? seen : null;
   });
   const done =
     written.every(Boolean) && deletedIds.length === step.deletes.length;

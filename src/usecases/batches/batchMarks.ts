@@ -140,14 +140,17 @@ export async function returnMarks(
     // A source that stayed passed nothing on.
     const givers = peopleOf({ ...step, kept: [] });
     const known = [...givers.map(p => p.marks), ...marksAddedBy(step)];
-    const written = writtenBy(step);
-    const current = written
-      .flatMap(({ id }) => found.get(id) ?? [])
-      .map(record => marksOf(record.contactId));
-    reset(written);
+    const contactOf = ({ id }: { id: string }) =>
+      found.get(id)?.contactId ?? '';
+    const writtenIds = writtenBy(step).map(contactOf);
+    const current = writtenIds.map(marksOf);
+    reset(writtenBy(step));
+    reset(
+      records.filter(
+        one => found.has(one.id) && writtenIds.includes(contactOf(one)),
+      ),
+    );
     for (const { traces, marks } of people) {
-      if (traces.some(({ id }) => written.some(one => one.id === id)))
-        reset(traces);
       // A group that was deleted since stays deleted.
       const groups = marks.groups.filter(({ id = '' }) => groupIds.has(id));
       give(traces, { ...marks, groups });
