@@ -31,7 +31,7 @@ const isAsBefore = (before: ContactRecord, now: ContactRecord) =>
   hashCard(before.card) === hashCard(now.card) &&
   before.systemStarred === now.systemStarred;
 
-/** `mergedSince` has the prints of the cards that later merges left. */
+/** `mergedSince` has the prints of the cards that later merges wrote or deleted. */
 export function planUndoStep(
   { name, writes, deletes, kept = [] }: JournalStep,
   located: Located,

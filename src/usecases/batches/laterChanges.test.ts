@@ -37,6 +37,11 @@ async function startWithLimitedAccess(phone) {
   await phone.contacts.setAccess('granted');
 }
 
+const expectQuestion = (core, id) =>
+  expect(
+    undoBatch(core, id, { confirmEdited: async () => false }),
+  ).rejects.toThrow('cancelled');
+
 async function undoNewest(phone) {
   const core = await startCore(phone);
   const [{ id }] = await listBatches(core);
@@ -74,10 +79,17 @@ test('Undo asks before it removes an imported card that took in the original', a
   const steps = [adding(fuller, phone.contacts.accounts.cloud)];
   const { id } = await runBatch(core, { kind: 'restore', steps });
   await runBatch(core, merging([...everyone(core)].reverse()));
-  await expect(
-    undoBatch(core, id, { confirmEdited: async () => false }),
-  ).rejects.toThrow('cancelled');
+  await expectQuestion(core, id);
   expect(await recordsOn(phone)).toHaveLength(1);
+});
+
+test('Undo asks before it takes another card for one that was merged away', async () => {
+  const { core, phone } = await testPhone({ contacts: [person('A Ruiz')] });
+  const steps = [adding(ana.card, phone.contacts.accounts.cloud)];
+  const { id } = await runBatch(core, { kind: 'restore', steps });
+  await runBatch(core, merging(everyone(core)));
+  await phone.contacts.add([ana]);
+  await expectQuestion(core, id);
 });
 
 test('Undo returns the photo of a deleted contact that is back with another', async () => {
@@ -169,9 +181,7 @@ test('a photo that was changed after a killed restore counts as an edit', async 
   await phone.contacts.edit(everyone(next)[0].records[0].id, () =>
     pictured('/9j/4AAA'),
   );
-  await expect(
-    undoBatch(next, id, { confirmEdited: async () => false }),
-  ).rejects.toThrow('cancelled');
+  await expectQuestion(next, id);
 });
 
 test('a background backup after a killed merge holds the survivor’s star', async () => {

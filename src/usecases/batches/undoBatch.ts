@@ -1,4 +1,4 @@
-import { writtenBy, type Journal } from '../../domain/batches/journal';
+import { traceOf, writtenBy, type Journal } from '../../domain/batches/journal';
 import type { BatchResult } from '../../domain/batches/plan';
 import { planUndoStep } from '../../domain/batches/planUndo';
 import type { Card } from '../../domain/contact/types';
@@ -24,8 +24,9 @@ async function printsMergedSince(core: Core, { batch }: Journal) {
   for (const { id, kind, state } of core.batches.recent.getState() ?? []) {
     if (id <= batch.id || kind !== 'merge' || state === 'undone') continue;
     const later = await openJournal(core, id);
-    for (const { print } of later?.journal.steps.flatMap(writtenBy) ?? []) {
-      prints.add(print);
+    for (const step of later?.journal.steps ?? []) {
+      const traces = writtenBy(step).concat(step.deletes.map(traceOf));
+      for (const { print } of traces) prints.add(print);
     }
   }
   return prints;
