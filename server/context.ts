@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import { createAppleGrants, type AppleClient } from './accounts/appleGrants';
 import type { IdentityKeys } from './accounts/identityTokens';
 import type { BackupStore } from './backups/BackupStore';
 import type { Mailer } from './mail/mailer';
@@ -12,6 +13,7 @@ export interface Collaborators {
   pool: Pool;
   backups: BackupStore;
   identityKeys: IdentityKeys;
+  appleClient?: AppleClient;
   stores: StoreClients;
   mailer: Mailer;
   log: Logger;
@@ -22,10 +24,12 @@ export interface Collaborators {
 }
 
 export function createContext(collaborators: Collaborators) {
-  const { pool, stores, log, rates, storeRecheckSeconds } = collaborators;
+  const { pool, appleClient, stores, log, rates, storeRecheckSeconds } =
+    collaborators;
   return {
     ...collaborators,
     spend: createRateLimits(pool, rates),
+    appleGrants: appleClient && createAppleGrants(pool, appleClient, log),
     entitlements: createEntitlements(pool, stores, log, storeRecheckSeconds),
   };
 }

@@ -3,6 +3,7 @@ import {
   SignedDataVerifier,
 } from '@apple/app-store-server-library';
 import { JWT } from 'google-auth-library';
+import { APPLE_ID_URL } from './accounts/appleGrants';
 import { publishedKeys } from './accounts/identityTokens';
 import type { Collaborators } from './context';
 import { createAppStore } from './purchases/appStore';
@@ -52,11 +53,21 @@ export const connectPlatforms = ({
   googleSignIn,
   appStore,
   play,
-}: Settings): Pick<Collaborators, 'identityKeys' | 'stores'> => ({
+}: Settings): Pick<
+  Collaborators,
+  'identityKeys' | 'appleClient' | 'stores'
+> => ({
   identityKeys: {
-    apple: appleSignIn && publishedKeys('apple', appleSignIn.APPLE_CLIENT_IDS),
+    apple: appleSignIn && publishedKeys('apple', [appleSignIn.APPLE_CLIENT_ID]),
     google:
       googleSignIn && publishedKeys('google', googleSignIn.GOOGLE_CLIENT_IDS),
+  },
+  appleClient: appleSignIn && {
+    url: APPLE_ID_URL,
+    clientId: appleSignIn.APPLE_CLIENT_ID,
+    teamId: appleSignIn.APPLE_TEAM_ID,
+    keyId: appleSignIn.APPLE_KEY_ID,
+    key: appleSignIn.APPLE_KEY_FILE,
   },
   stores: {
     apple: appStore && connectAppStore(appStore),

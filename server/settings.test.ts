@@ -29,6 +29,7 @@ it('names every fault and no secret', () => {
 });
 
 it.each([
+  [{ APPLE_CLIENT_ID: 'com.tidykin' }, 'APPLE_KEY_FILE: must be set'],
   [{ PLAY_PACKAGE_NAME: 'com.tidykin' }, 'PLAY_KEY_FILE: must be set'],
   [{ PLAY_KEY_FILE: 'package.json' }, "a service account's JSON key"],
   [{ APP_STORE_KEY_FILE: 'missing.p8' }, 'missing.p8 must be a readable file'],

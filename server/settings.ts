@@ -20,6 +20,8 @@ const fileWith = <T>(what: string, read: (bytes: Buffer) => T) =>
     }
   });
 
+const privateKeyFile = fileWith('a private key', createPrivateKey);
+
 const baseSchema = z.object({
   DATABASE_URL: text.regex(
     /^postgres(ql)?:\/\//,
@@ -33,7 +35,13 @@ const baseSchema = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),
 });
 
-const appleSignInSchema = z.object({ APPLE_CLIENT_IDS: listOf(text.min(1)) });
+const appleSignInSchema = z.object({
+  APPLE_CLIENT_ID: text,
+  APPLE_TEAM_ID: text,
+  APPLE_KEY_ID: text,
+  APPLE_KEY_FILE: privateKeyFile,
+});
+
 const googleSignInSchema = z.object({ GOOGLE_CLIENT_IDS: listOf(text.min(1)) });
 
 const appStoreSchema = z.object({
@@ -41,8 +49,8 @@ const appStoreSchema = z.object({
   APP_STORE_APP_ID: text.regex(/^\d+$/, 'must be a number').transform(Number),
   APP_STORE_ISSUER_ID: text,
   APP_STORE_KEY_ID: text,
-  APP_STORE_KEY_FILE: fileWith('a private key', bytes =>
-    String(createPrivateKey(bytes).export({ type: 'pkcs8', format: 'pem' })),
+  APP_STORE_KEY_FILE: privateKeyFile.transform(key =>
+    String(key.export({ type: 'pkcs8', format: 'pem' })),
   ),
   APP_STORE_ROOT_FILES: listOf(
     fileWith('a certificate', bytes => new X509Certificate(bytes).raw),

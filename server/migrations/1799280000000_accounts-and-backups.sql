@@ -12,6 +12,8 @@ CREATE TABLE identities (
   -- The provider's id for the user, or the e-mail address.
   subject text NOT NULL,
   uid uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  -- Apple's, kept only to revoke the grant. It is of no use without our key.
+  refresh_token text,
   PRIMARY KEY (provider, subject)
 );
 CREATE INDEX ON identities (uid);

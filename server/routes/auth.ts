@@ -8,7 +8,8 @@ import type { Context } from '../context';
 import { bearerToken, networkOf } from '../http/caller';
 import { jsonBody, parseInput } from '../http/input';
 
-export function authRoutes({ pool, mailer, identityKeys, spend }: Context) {
+export function authRoutes(context: Context) {
+  const { pool, mailer, identityKeys, appleGrants, spend } = context;
   const routes = Router();
 
   routes.post('/auth/code', jsonBody, async (request, response) => {
@@ -27,6 +28,9 @@ export function authRoutes({ pool, mailer, identityKeys, spend }: Context) {
         ? await proveCode(pool, proof)
         : await proveIdentity(pool, identityKeys, proof);
     const uid = await openAccount(pool, { provider: proof.provider, subject });
+    if (proof.provider === 'apple' && proof.authorizationCode) {
+      await appleGrants?.keep(uid, proof.authorizationCode);
+    }
     response.status(201).json(await openSession(pool, uid));
   });
 

@@ -11,7 +11,7 @@ import { authenticate } from '../http/caller';
 import { jsonBody, parseInput } from '../http/input';
 
 export function meRoutes(context: Context) {
-  const { pool, backups, entitlements, spend } = context;
+  const { pool, appleGrants, backups, entitlements, spend } = context;
   const routes = Router();
 
   const describe = async (uid: string): Promise<Me> => ({
@@ -46,6 +46,7 @@ export function meRoutes(context: Context) {
   routes.delete('/me', async (request, response) => {
     const uid = await authenticate(context, request);
     await backups.removeAll(uid);
+    await appleGrants?.revoke(uid);
     await deleteAccount(pool, uid);
     response.status(204).end();
   });

@@ -85,6 +85,7 @@ export const signInSchema = z.discriminatedUnion('provider', [
     provider: z.literal('apple'),
     idToken,
     nonce: z.string().min(1).max(256),
+    authorizationCode: z.string().max(2048).optional(),
   }),
   z.object({ provider: z.literal('google'), idToken }),
   codeProofSchema.extend({ provider: z.literal('email') }),

@@ -23,15 +23,17 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 afterEach(() => jest.resetAllMocks());
 
 describe('Apple', () => {
-  test('gives the token with the nonce that the server checks', async () => {
+  test('gives the token with the nonce and the code that the server needs', async () => {
     appleAuth.performRequest.mockResolvedValue({
       identityToken: 'token',
+      authorizationCode: 'code',
       nonce: 'nonce',
     });
     expect(await apple.requestToken()).toEqual({
       provider: 'apple',
       idToken: 'token',
       nonce: 'nonce',
+      authorizationCode: 'code',
     });
   });
 

@@ -1,6 +1,12 @@
 export type IdentityToken =
-  /** The token's nonce claim is the SHA-256 of `nonce`, in hex. */
-  | { provider: 'apple'; idToken: string; nonce: string }
+  | {
+      provider: 'apple';
+      idToken: string;
+      /** The token's nonce claim is the SHA-256 of this, in hex. */
+      nonce: string;
+      /** Lets the server revoke the grant when the account is deleted. */
+      authorizationCode?: string;
+    }
   | { provider: 'google'; idToken: string };
 
 /** Sign in with Apple on an iPhone, and with Google on Android. */
