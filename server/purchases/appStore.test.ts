@@ -113,6 +113,20 @@ it('asks the next environment only about a transaction that the first lacks', as
   });
 });
 
+it("finds App Review's purchase while production refuses an unreleased app", async () => {
+  mocks.Production.reply = [401];
+  mocks.Sandbox.reply = await statuses(1, { environment: 'Sandbox' });
+  expect((await store.lookUp('123')).active).toBe(true);
+});
+
+it("does not take production's refusal for the end of a subscription", async () => {
+  mocks.Production.reply = [401];
+  mocks.Sandbox.reply = [404, { errorCode: 4040010 }];
+  await expect(store.lookUp('123')).rejects.toMatchObject({
+    httpStatusCode: 401,
+  });
+});
+
 it('finds nothing in another product or an unknown transaction', async () => {
   mocks.Production.reply = await statuses(1, { productId: 'other' });
   mocks.Sandbox.reply = [400, { errorCode: 4000006 }];

@@ -27,6 +27,10 @@ const UNKNOWN_TRANSACTION = new Set<number | null>([
   APIError.TRANSACTION_ID_NOT_FOUND,
 ]);
 
+/** Production's answer to everything until the app's first release, so during its review too. */
+const isUnauthorized = (error: unknown) =>
+  error instanceof APIException && error.httpStatusCode === 401;
+
 async function lookUpIn(
   { api, verifier }: AppStoreEnvironment,
   transactionId: string,
@@ -80,10 +84,18 @@ export function createAppStore(
   environments: AppStoreEnvironment[],
 ): StoreClient {
   async function lookUp(transactionId: string) {
+    let refusal: unknown;
     for (const environment of environments) {
-      const found = await lookUpIn(environment, transactionId);
-      if (found) return found;
+      try {
+        const found = await lookUpIn(environment, transactionId);
+        if (found) return found;
+      } catch (error) {
+        if (!isUnauthorized(error)) throw error;
+        refusal = error;
+      }
     }
+    // The environment that refused may be the one that holds it.
+    if (refusal) throw refusal;
   }
 
   // Apple's client has no time limit of its own.
