@@ -122,6 +122,16 @@ describe('with a store that is asked once a minute', () => {
     await expectRefusal(restore(user), 'unavailable');
   });
 
+  it('reports no lapse until the store can say whether it renewed', async () => {
+    lookUp.mockRejectedValue(new Error('down'));
+    await minutePasses();
+    await backend.sql('UPDATE purchases SET expires_at = now()');
+    expect(await isActive(user)).toBe(true);
+
+    lookUp.mockResolvedValue({ id: token, active: false });
+    expect(await isActive(user)).toBe(false);
+  });
+
   it('keeps the date of a subscription that the store has forgotten', async () => {
     lookUp.mockResolvedValue(undefined);
     await minutePasses();

@@ -106,9 +106,10 @@ export function createEntitlements(
 
   return {
     async read(uid: string): Promise<Me['entitlement']> {
-      const { best } = await refresh(uid);
+      const { best, mayHaveRenewed } = await refresh(uid);
       return {
-        active: best?.valid ?? false,
+        // Told of a lapse, the app would stop uploading and sell a second year.
+        active: best?.valid || mayHaveRenewed,
         expiresAt: best?.expiresAt?.toISOString(),
         productId: YEARLY_PRODUCT_ID,
       };
