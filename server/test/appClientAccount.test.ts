@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { backupFile } from '../../src/usecases/backups/catalog';
-import { callAs } from '../../src/usecases/cloud/calls';
+import { callAs, refreshAccount } from '../../src/usecases/cloud/calls';
 import {
   deleteAccount,
   deleteCloudBackup,
@@ -207,6 +207,23 @@ describe('purchases', () => {
       expect(isActive(app)).toBe(true);
     },
   );
+
+  test('a slow answer from before a purchase does not lock it again', async () => {
+    const app = await startPhone();
+    const { api } = app.core.cloud;
+    const { as } = api;
+    const before = await refreshAccount(app.core);
+    jest.spyOn(api, 'as').mockImplementation(token => ({
+      ...as(token),
+      async me() {
+        api.as.mockRestore();
+        expect(await subscribe(app.core)).toBe('active');
+        return before;
+      },
+    }));
+    await refreshAccount(app.core);
+    expect(isActive(app)).toBe(true);
+  });
 
   test('a subscription is restored to another account only once its own is deleted', async () => {
     const owner = await startPhone();

@@ -164,6 +164,26 @@ test('only automatic backups made while subscribed upload by themselves', async 
   expect(await stored(app.uid)).toBe(1);
 });
 
+test('a connection lost while signing in again leaves automatic backups queuing', async () => {
+  const app = await startPhone();
+  await subscribe(app.core);
+  const { api } = app.core.cloud;
+  const { as } = api;
+  const dropped = jest.spyOn(api, 'as').mockImplementation(token => ({
+    ...as(token),
+    me: () => Promise.reject(new Error('The connection dropped.')),
+  }));
+  await app.signIn();
+  app.setOnline(false);
+  const backup = await app.backUp('auto');
+  await flushUploads(app.core);
+  expect(app.stateOf(backup)).toBe('failed');
+
+  dropped.mockRestore();
+  app.setOnline(true);
+  await app.reaches('synced', backup);
+});
+
 test('a background run uploads with no watchers', async () => {
   const app = await startPhone();
   await subscribe(app.core);

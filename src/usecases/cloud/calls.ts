@@ -43,8 +43,14 @@ export async function callAs<Answer>(
 
 /** Asks the server who is signed in and whether they subscribe. */
 export async function refreshAccount(core: Core) {
-  const { uid } = await requireAccount(core);
+  const { uid, entitlement: before } = await requireAccount(core);
   const me = await callAs(core, uid, api => api.me());
-  await core.cloud.account.change(uid, () => ({ ...me, expired: false }));
+  await core.cloud.account.change(uid, ({ entitlement }) => ({
+    ...me,
+    // Closing the store's sheet is a return to the app, so this call races the purchase.
+    entitlement:
+      entitlement.active && !before.active ? entitlement : me.entitlement,
+    expired: false,
+  }));
   return me;
 }

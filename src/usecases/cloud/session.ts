@@ -34,6 +34,7 @@ export async function signIn(core: Core, proof: SignIn) {
   requireOnline(core);
   const opened = await api.signIn(proof);
   const { token, uid, signedInAt } = opened;
+  const last = await account.load();
   // The proof is spent, so the sign-in stands even if these details must wait.
   const me = await api
     .as(token)
@@ -42,7 +43,10 @@ export async function signIn(core: Core, proof: SignIn) {
       uid,
       providers: [proof.provider],
       emails: [],
-      entitlement: { active: false, productId: YEARLY_PRODUCT_ID },
+      entitlement:
+        last?.uid === uid
+          ? last.entitlement
+          : { active: false, productId: YEARLY_PRODUCT_ID },
     }));
   const earlier = (await listBackups(core)).map(({ id }) => id);
   await session.write(opened);
