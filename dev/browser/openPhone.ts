@@ -45,12 +45,15 @@ export async function openPhone(setup: PhoneSetup) {
     (await disk.get<PhonePlatform>('platform')) ??
     setup.platform ??
     (isSecond ? 'android' : 'ios');
+  const apiUrl = setup.apiUrl ?? import.meta.env.VITE_API_URL;
+  // Browser tests run a production build, and most have no use for a backend.
+  const online = Boolean(apiUrl) || import.meta.env.MODE === 'production';
   const phone = await createStandInPhone({
     platform,
     disk,
     chooseFile,
-    apiUrl: setup.apiUrl ?? import.meta.env.VITE_API_URL,
-    system: { languageTags: [...navigator.languages], ...setup.system },
+    apiUrl,
+    system: { online, languageTags: [...navigator.languages], ...setup.system },
   });
 
   if (!(await disk.get('seeded'))) {

@@ -56,6 +56,7 @@ export default function PhoneSection({ phone, app }: Running) {
       />
       <Toggle
         label="Offline"
+        initial={!system.getState().online}
         onChange={offline => system.setState({ online: !offline })}
       />
       <label>
