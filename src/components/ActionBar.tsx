@@ -68,6 +68,7 @@ export function ActionBar({
                 align="center"
                 maxFontSizeMultiplier={1.2}
                 numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {t(`actions.${action}`)}
               </Text>

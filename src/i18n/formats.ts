@@ -16,6 +16,7 @@ type Moment = Date | string | number;
 
 // Any leap year lets 29 February be formatted without a year.
 const LEAP_YEAR = 2000;
+const NO_BREAK_SPACE = '\u00a0';
 const RIGHT_TO_LEFT_SCRIPT = /[\u0590-\u06ff]/;
 
 export type Formats = ReturnType<typeof createFormats>;
@@ -57,6 +58,18 @@ export function createFormats(
   const inline = (text: string) =>
     rtl || RIGHT_TO_LEFT_SCRIPT.test(text) ? isolate(text) : text;
 
+  /** One unbroken piece, whose Latin unit cannot reorder the Hebrew around it. */
+  const sizeIn = (unit: 'kb' | 'mb' | 'gb', amount: number) =>
+    inline(
+      t(`size.${unit}`, { size: number(amount) }).replace(' ', NO_BREAK_SPACE),
+    );
+
+  function size(bytes: number): string {
+    if (bytes >= 1e9) return sizeIn('gb', bytes / 1e9);
+    if (bytes >= 1e6) return sizeIn('mb', bytes / 1e6);
+    return sizeIn('kb', Math.ceil(bytes / 1e3));
+  }
+
   return {
     time,
     /** "Today", "Yesterday" or the date. */
@@ -84,11 +97,16 @@ export function createFormats(
 
     number,
 
-    size(bytes: number): string {
-      if (bytes >= 1e9) return t('size.gb', { size: number(bytes / 1e9) });
-      if (bytes >= 1e6) return t('size.mb', { size: number(bytes / 1e6) });
-      return t('size.kb', { size: number(Math.ceil(bytes / 1e3)) });
-    },
+    size,
+    /** "276 contacts · 1 MB". */
+    backupContents: (backup: {
+      contactCount: number;
+      sizeBytes: number;
+    }): string =>
+      t('backups.contents', {
+        count: backup.contactCount,
+        size: size(backup.sizeBytes),
+      }),
 
     /** A phone number, an address or a file name. */
     ltr: (text: string) => (rtl ? leftToRight(text) : text),

@@ -38,12 +38,7 @@ export function Chip({
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text
-          preset="label"
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <Text preset="label" color={color} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -73,13 +68,14 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH, maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: GUTTER,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.pill,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { space, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -26,7 +26,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills a screen that is empty, finished or failed. */
+/** Fills a screen that is empty, finished or failed. It scrolls where large text outgrows its room. */
 export function EmptyState({
   icon,
   tone = 'accent',
@@ -36,7 +36,11 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { tones, colors, avatars } = useTheme();
   return (
-    <Stack style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <View aria-hidden style={styles.art}>
         <Svg width={ART_SIZE} height={ART_SIZE} style={styles.backdrop}>
           <Circle
@@ -71,7 +75,7 @@ export function EmptyState({
         </Text>
       )}
       {children && <Stack style={styles.actions}>{children}</Stack>}
-    </Stack>
+    </ScrollView>
   );
 }
 
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: space.sm,
     padding: space.lg,
   },
   art: {

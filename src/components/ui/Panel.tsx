@@ -42,20 +42,32 @@ interface SectionProps {
   title: string;
   /** A note or a small button opposite the title. */
   aside?: ReactNode;
+  /** Small print below the content. */
+  hint?: string | false;
   children?: ReactNode;
 }
 
-export function Section({ title, aside, children }: SectionProps) {
+export function Section({ title, aside, hint, children }: SectionProps) {
   const styles = useStyles();
   return (
     <Stack>
       <Stack row wrap style={styles.sectionHead}>
-        <Text role="heading" preset="label" color="muted">
+        <Text
+          role="heading"
+          preset="label"
+          color="muted"
+          style={styles.sectionTitle}
+        >
           {title}
         </Text>
         {aside}
       </Stack>
       {children}
+      {hint && (
+        <Text preset="detail" color="muted" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -65,8 +77,9 @@ const useStyles = makeStyles(theme => ({
   padded: { padding: space.md, gap: GUTTER },
   divider: { height: 1, backgroundColor: theme.colors.border },
   sectionHead: {
-    justifyContent: 'space-between',
     paddingHorizontal: space.xs,
     paddingTop: space.xs,
   },
+  sectionTitle: { flexGrow: 1, flexBasis: '40%' },
+  hint: { paddingHorizontal: space.xs },
 }));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import type { Progress } from '../../services/pacing';
-import { useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -55,7 +55,17 @@ export function ProgressBar({ label, progress, hideCount }: ProgressBarProps) {
   );
 }
 
+/** Fills a screen that has nothing to show until a file is read. */
+export function ProgressState(props: Omit<ProgressBarProps, 'hideCount'>) {
+  return (
+    <View style={styles.state}>
+      <ProgressBar hideCount {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  state: { flex: 1, justifyContent: 'center', padding: space.lg },
   texts: { justifyContent: 'space-between' },
   count: { fontVariant: ['tabular-nums'] },
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -62,13 +62,13 @@ export function Screen({
             onPress={() => navigation.goBack()}
           />
         )}
-        <View style={styles.fill}>
+        <View style={styles.title}>
           {title !== undefined && (
             <Text
               role="heading"
               preset={isTab ? 'display' : 'heading'}
               maxFontSizeMultiplier={1.3}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {title}
             </Text>
@@ -112,6 +112,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingStart: space.xs,
     paddingEnd: space.sm,
   },
+  title: { flex: 1, paddingVertical: space.xs },
   tabHeader: {
     minHeight: 68,
     gap: space.sm,

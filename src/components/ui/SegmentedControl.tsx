@@ -64,6 +64,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.lg - 3,
   },
   chosen: { backgroundColor: colors.background, boxShadow: shadows.card },

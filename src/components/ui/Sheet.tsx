@@ -146,6 +146,7 @@ export function Sheet(props: SheetProps) {
               variant="secondary"
               label={t('common.close')}
               onPress={() => onClose()}
+              style={styles.close}
             />
           </Stack>
           {shown.children}
@@ -173,5 +174,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.outline,
   },
+  close: { alignSelf: 'flex-start' },
   content: { gap: GUTTER, paddingHorizontal: space.md },
 }));

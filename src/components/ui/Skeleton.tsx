@@ -47,12 +47,12 @@ const useStyles = makeStyles(({ colors }) => ({
     width: TOUCH,
     height: TOUCH,
     borderRadius: radius.pill,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.border,
   },
   line: {
     width: '30%',
     height: GUTTER,
     borderRadius: radius.sm,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.border,
   },
 }));

@@ -152,7 +152,7 @@ const useStyles = makeStyles(({ colors, rtl }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH,
-    paddingVertical: 0,
+    paddingVertical: space.sm,
     paddingStart: 0,
     paddingEnd: space.sm,
     color: colors.text,

@@ -66,7 +66,7 @@ export const FavoriteCard = memo(
               <Avatar card={contact} size={56} />
             </View>
             <Stack fill gap={2}>
-              <Text preset="strong" numberOfLines={2}>
+              <Text preset="strong" numberOfLines={2} style={styles.name}>
                 {name}
               </Text>
               <Stack row wrap gap={0} style={styles.target}>
@@ -108,5 +108,6 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.colors.background,
   },
   target: { columnGap: space.sm },
-  options: { marginEnd: -space.sm },
+  name: { paddingEnd: space.xl },
+  options: { position: 'absolute', top: -space.xs, end: -space.sm },
 }));

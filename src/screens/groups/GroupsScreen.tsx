@@ -12,12 +12,13 @@ import {
   IconButton,
   List,
   Screen,
+  Skeleton,
   Stack,
   Text,
   Touchable,
 } from '../../components/ui';
 import type { Contact } from '../../domain/contact/types';
-import { useCore } from '../../hooks/useCore';
+import { useBook, useCore } from '../../hooks/useCore';
 import { useGroups } from '../../hooks/useGroups';
 import { useImportFile } from '../../hooks/useImportFile';
 import { useFormats } from '../../hooks/useLocale';
@@ -39,7 +40,7 @@ function GroupCard({ group, people }: { group: Group; people: Contact[] }) {
         style={styles.open}
         onPress={() => routes.navigate('GroupDetail', { groupId: group.id })}
       >
-        <Stack gap={0}>
+        <Stack gap={0} style={styles.names}>
           <Text preset="heading">{group.name}</Text>
           <Text preset="detail" color="secondary">
             {t('groups.memberCount', { count: people.length })}
@@ -70,6 +71,7 @@ export function GroupsScreen() {
   const core = useCore();
   const routes = useRoutes();
   const groups = useGroups();
+  const isLoading = useBook(book => book.status === 'loading');
   const importGroup = useImportFile('group');
   const [naming, setNaming] = useState(false);
   const create = {
@@ -102,12 +104,14 @@ export function GroupsScreen() {
           <Button {...create} />
           <Button {...bringIn} variant="plain" />
         </EmptyState>
+      ) : isLoading ? (
+        <Skeleton rows={4} />
       ) : (
         <List
           data={groups}
           keyExtractor={({ group }) => group.id}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={<BookNotice style={styles.notice} />}
+          ListHeaderComponent={<BookNotice style={styles.card} />}
           renderItem={({ item }) => <GroupCard {...item} />}
         />
       )}
@@ -124,12 +128,10 @@ export function GroupsScreen() {
   );
 }
 
-const inList = { marginHorizontal: space.md, marginBottom: GUTTER };
-
 const styles = StyleSheet.create({
   list: { paddingVertical: space.xs },
-  notice: inList,
-  card: { ...inList, flexDirection: 'row' },
-  open: { flex: 1, gap: GUTTER, padding: space.md, paddingEnd: 0 },
-  menu: { padding: space.xs, paddingTop: space.sm },
+  card: { marginHorizontal: space.md, marginBottom: GUTTER },
+  open: { gap: GUTTER, padding: space.md },
+  names: { paddingEnd: space.xl },
+  menu: { position: 'absolute', top: space.sm, end: space.xs },
 });

@@ -16,6 +16,7 @@ import { useCloudGate } from '../../../hooks/useAccount';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCore, useOnline } from '../../../hooks/useCore';
 import { useAttempt, useToast } from '../../../hooks/useFeedback';
+import { useFormats } from '../../../hooks/useLocale';
 import { describeError } from '../../../i18n/translator';
 import { useRoutes } from '../../../navigation/routes';
 import { GUTTER } from '../../../theme';
@@ -98,6 +99,7 @@ export function PaywallScreen() {
   const price = useQuery({
     queryKey: ['price', useOnline()],
     queryFn: () => readPrice(core),
+    select: useFormats().inline,
     retry: false,
   });
   const order = useMutation({
@@ -107,6 +109,10 @@ export function PaywallScreen() {
     busy: order.isPending && order.variables === way,
     onPress: () => order.isPending || order.mutate(way),
   });
+  const manage = {
+    label: t('paywall.manage'),
+    onPress: () => attempt(() => manageSubscription(core)),
+  };
   useLeaveOnceActive(active);
 
   return (
@@ -115,7 +121,9 @@ export function PaywallScreen() {
       footer={
         <>
           <Outcome data={order.data} error={order.error} />
-          {!active && (
+          {active ? (
+            <Button variant="soft" {...manage} />
+          ) : (
             <Button
               label={
                 price.isSuccess
@@ -126,15 +134,6 @@ export function PaywallScreen() {
               {...orderButton(subscribe)}
             />
           )}
-          <LinkRow
-            links={[
-              { label: t('paywall.restore'), ...orderButton(restorePurchases) },
-              {
-                label: t('paywall.manage'),
-                onPress: () => attempt(() => manageSubscription(core)),
-              },
-            ].slice(active ? 1 : 0)}
-          />
         </>
       }
     >
@@ -153,6 +152,14 @@ export function PaywallScreen() {
         <PlanCard price={price.data} />
       )}
       <Benefits />
+      {!active && (
+        <LinkRow
+          links={[
+            { label: t('paywall.restore'), ...orderButton(restorePurchases) },
+            manage,
+          ]}
+        />
+      )}
       <Stack>
         <Text preset="caption" color="muted" align="center">
           {t(`paywall.renewalTerms.${device.platform}`)}

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BookNotice } from '../../../components/BookNotice';
 import { ContactChecklist } from '../../../components/ContactChecklist';
 import {
   Button,
   EmptyState,
-  ProgressBar,
+  ProgressState,
   Screen,
   Skeleton,
 } from '../../../components/ui';
@@ -88,15 +88,7 @@ function Contents({ backup, start }: { backup: Backup; start: BackupPart }) {
       );
     }
     if (file.isPending) {
-      return (
-        <View style={styles.opening}>
-          <ProgressBar
-            hideCount
-            label={t('backup.opening')}
-            progress={progress}
-          />
-        </View>
-      );
+      return <ProgressState label={t('backup.opening')} progress={progress} />;
     }
     if (!people) return <Skeleton />;
     if (people.length === 0) {
@@ -172,6 +164,5 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>) {
 }
 
 const styles = StyleSheet.create({
-  opening: { flex: 1, justifyContent: 'center', padding: space.xl },
   notice: { paddingHorizontal: space.md, paddingBottom: space.xs },
 });

@@ -104,20 +104,13 @@ function Actions({ backup, onClose }: Required<BackupSheetProps>) {
 }
 
 export function BackupSheet({ backup, onClose }: BackupSheetProps) {
-  const { t } = useTranslation();
   const format = useFormats();
   return (
     <Sheet
       visible={backup !== undefined}
       onClose={onClose}
       title={backup ? format.dayAndTime(backup.createdAt) : ''}
-      subtitle={
-        backup &&
-        t('backups.contents', {
-          count: backup.contactCount,
-          size: format.size(backup.sizeBytes),
-        })
-      }
+      subtitle={backup && format.backupContents(backup)}
     >
       {backup && <Actions backup={backup} onClose={onClose} />}
     </Sheet>

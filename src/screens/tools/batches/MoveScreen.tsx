@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ACCOUNT_ICONS } from '../../../components/AccountChoices';
 import { BookNotice } from '../../../components/BookNotice';
 import {
@@ -19,7 +18,6 @@ import { useContact } from '../../../hooks/useContact';
 import { useBook } from '../../../hooks/useCore';
 import { useFormats } from '../../../hooks/useLocale';
 import { useRoutes, type ScreenProps } from '../../../navigation/routes';
-import { space } from '../../../theme';
 import { MoveForm } from './MoveForm';
 
 function Sources() {
@@ -54,7 +52,12 @@ function Sources() {
     );
   }
   return (
-    <Section title={t('move.from')}>
+    <Section
+      title={t('move.from')}
+      hint={
+        containers.some(account => account.readOnly) && t('move.readOnlyHint')
+      }
+    >
       <RowGroup>
         {sources.map(({ account, count, canMove }) => (
           <Row
@@ -79,11 +82,6 @@ function Sources() {
           />
         ))}
       </RowGroup>
-      {containers.some(account => account.readOnly) && (
-        <Text preset="detail" color="muted" style={styles.hint}>
-          {t('move.readOnlyHint')}
-        </Text>
-      )}
     </Section>
   );
 }
@@ -101,5 +99,3 @@ export function MoveScreen({ route, navigation }: ScreenProps<'Move'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: space.xs } });

@@ -56,6 +56,7 @@ function ClearSets({ findings, merges, onClose }: PartProps) {
           leading={
             <AvatarStack
               size={32}
+              most={2}
               cards={merges.map(({ primary }) => primary)}
             />
           }

@@ -22,7 +22,7 @@ import { useBook, useCore } from '../../../hooks/useCore';
 import { useReview } from '../../../hooks/useReview';
 import { useSelection } from '../../../hooks/useSelection';
 import type { ScreenProps } from '../../../navigation/routes';
-import { GUTTER, space } from '../../../theme';
+import { GUTTER, space, TOUCH } from '../../../theme';
 import { MergeCautions } from './MergeCautions';
 import { MergedCard } from './MergedCard';
 import { Reasons } from './Reasons';
@@ -59,6 +59,7 @@ function SetPreview({ item, place, review }: SetPreviewProps) {
           variant="plain"
           label={t('mergePreview.skip')}
           onPress={review.skip}
+          style={styles.skip}
         />
       }
       footer={
@@ -164,5 +165,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: space.md, paddingBottom: space.lg },
   header: { paddingBottom: space.sm },
   inset: { paddingHorizontal: space.xs },
+  skip: { minWidth: TOUCH, paddingStart: 0, paddingEnd: space.sm },
   answer: { flexGrow: 1, maxWidth: '100%' },
 });

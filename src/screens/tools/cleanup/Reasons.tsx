@@ -42,19 +42,23 @@ function Match({ match }: { match: Evidence }) {
       <Text preset="detail" color="muted">
         {t(`cleanup.matches.${match.rule}`)}
       </Text>
-      {marked.map(({ text, ranges }, index) => (
-        <Stack key={index} row gap={6} style={styles.value}>
-          {index > 0 && <Icon name="swap-horizontal" size={14} color="muted" />}
-          <MarkedText
-            preset="detail"
-            text={text}
-            ranges={ranges}
-            tone={match.rule === 'similarName' ? 'warning' : 'accent'}
-            ltr={match.rule === 'phone' || match.rule === 'email'}
-            style={styles.value}
-          />
-        </Stack>
-      ))}
+      <Stack row wrap gap={0} style={[styles.match, styles.value]}>
+        {marked.map(({ text, ranges }, index) => (
+          <Stack key={index} row gap={6} style={styles.value}>
+            {index > 0 && (
+              <Icon name="swap-horizontal" size={14} color="muted" />
+            )}
+            <MarkedText
+              preset="detail"
+              text={text}
+              ranges={ranges}
+              tone={match.rule === 'similarName' ? 'warning' : 'accent'}
+              ltr={match.rule === 'phone' || match.rule === 'email'}
+              style={styles.value}
+            />
+          </Stack>
+        ))}
+      </Stack>
     </Stack>
   );
 }
@@ -97,6 +101,6 @@ export function Reasons({
 }
 
 const styles = StyleSheet.create({
-  match: { columnGap: 6 },
+  match: { columnGap: 6, maxWidth: '100%' },
   value: { flexShrink: 1 },
 });

@@ -96,12 +96,10 @@ export function Overview({ review, parts, onOpen }: OverviewProps) {
       {parts.doubtful.length > 0 && (
         <Section
           title={t('restore.parts.doubtful')}
+          hint={t('restore.hints.doubtful')}
           aside={<TickAll people={parts.doubtful} skipping={review.skipping} />}
         >
           <RowGroup>{firstRows('doubtful')}</RowGroup>
-          <Text preset="detail" color="muted" style={styles.hint}>
-            {t('restore.hints.doubtful')}
-          </Text>
         </Section>
       )}
       {parts.differing.length > 0 && (

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoResults } from '../../../components/ContactChecklist';
-import { List, Screen, SearchField, Text } from '../../../components/ui';
+import { List, Screen, SearchField, Stack, Text } from '../../../components/ui';
 import { useContactSearch } from '../../../hooks/useContactSearch';
 import type { RestoreReview } from '../../../hooks/useRestoreReview';
 import { space } from '../../../theme';
@@ -33,17 +33,18 @@ export function PartList({ review, part, people }: PartListProps) {
     [byCard, results],
   );
   return (
-    <Screen
-      title={t(`restore.parts.${part}`)}
-      actions={
-        (part === 'missing' || part === 'doubtful') && (
-          <TickAll people={people} skipping={review.skipping} />
-        )
-      }
-    >
+    <Screen title={t(`restore.parts.${part}`)}>
       <View style={styles.inset}>
         <SearchField value={query} onChangeText={setQuery} />
       </View>
+      {(part === 'missing' || part === 'doubtful') && (
+        <Stack row wrap gap={0} style={styles.summary}>
+          <Text preset="label" color="muted">
+            {t('common.contactCount', { count: people.length })}
+          </Text>
+          <TickAll people={people} skipping={review.skipping} />
+        </Stack>
+      )}
       <List
         data={found}
         extraData={review.choices}
@@ -64,5 +65,6 @@ export function PartList({ review, part, people }: PartListProps) {
 }
 
 const styles = StyleSheet.create({
+  summary: { justifyContent: 'space-between', paddingStart: space.md },
   inset: { paddingHorizontal: space.md, paddingVertical: 6 },
 });

@@ -36,7 +36,11 @@ export function PersonRow({ review, part, person, onOpen }: PersonRowProps) {
 
   const lines = findings();
   const subtitle = lines && (
-    <Text preset="detail" color="muted" numberOfLines={MOST_LINES}>
+    <Text
+      preset="detail"
+      color="muted"
+      numberOfLines={part === 'doubtful' ? undefined : MOST_LINES}
+    >
       {lines.join('\n')}
     </Text>
   );

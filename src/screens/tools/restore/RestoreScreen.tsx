@@ -1,11 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
-  ProgressBar,
+  ProgressState,
   Screen,
 } from '../../../components/ui';
 import { useCore } from '../../../hooks/useCore';
@@ -17,7 +16,6 @@ import {
 } from '../../../hooks/useRestoreReview';
 import { describeError } from '../../../i18n/translator';
 import type { ScreenProps } from '../../../navigation/routes';
-import { space } from '../../../theme';
 import {
   discardCopy,
   type RestoreSource,
@@ -99,13 +97,10 @@ function Restore({ source }: { source: RestoreSource }) {
           {anotherFile}
         </EmptyState>
       ) : (
-        <View style={styles.progress}>
-          <ProgressBar
-            hideCount
-            label={t(file ? 'restore.comparing' : 'restore.reading')}
-            progress={progress}
-          />
-        </View>
+        <ProgressState
+          label={t(file ? 'restore.comparing' : 'restore.reading')}
+          progress={progress}
+        />
       )}
     </Screen>
   );
@@ -121,7 +116,3 @@ export function RestoreScreen({ route, navigation }: ScreenProps<'Restore'>) {
   );
   return <Restore key={`${file.path} ${positions}`} source={route.params} />;
 }
-
-const styles = StyleSheet.create({
-  progress: { flex: 1, justifyContent: 'center', padding: space.md },
-});
