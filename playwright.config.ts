@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions, PHONE_WINDOW } from './test/support/chromium';
 
+/** Matches the scenes in any look but these, or those that LOOKS names. */
+function looksOtherThan(usual: string) {
+  const looks = (process.env.LOOKS ?? usual).replaceAll(',', '|');
+  return new RegExp(` @(?!(${looks})\\b)`);
+}
+
 export default defineConfig({
   testDir: 'test',
   globalSetup: './test/support/globalSetup.ts',
@@ -19,8 +25,12 @@ export default defineConfig({
     {
       name: 'flows',
       testMatch: ['flows/*.spec.ts', 'scenes/*.ts'],
-      grepInvert: /@he\b/,
+      grepInvert: looksOtherThan('en,de-320'),
     },
-    { name: 'screenshots', testMatch: 'scenes/*.ts' },
+    {
+      name: 'screenshots',
+      testMatch: 'scenes/*.ts',
+      grepInvert: looksOtherThan('en,he'),
+    },
   ],
 });

@@ -3,6 +3,9 @@ import { scene } from '../support/scene';
 
 const open = withBackend();
 
+const subscribe = ({ page }) =>
+  page.getByRole('button', { name: '$9.99' }).click();
+
 scene('account', async (phone, capture) => {
   const { t, tap } = phone;
   const email = freshAddress();
@@ -23,7 +26,7 @@ scene('account', async (phone, capture) => {
   await cloud.shown(await t('addEmail.done')).waitFor({ state: 'hidden' });
   await capture('account-paywall');
   await cloud.set({ storeAnswer: 'pending' });
-  await tap(t('paywall.subscribe'));
+  await subscribe(phone);
   await cloud.see('paywall.outcomes.pending');
   await capture('account-paywall-pending');
   await phone.run(({ phone }) => phone.cloud.store.approvePending());
@@ -43,7 +46,7 @@ scene('cloud backups', async (phone, capture) => {
   await tap(t('backups.fromCloud'));
   await capture('cloud-sign-in-android');
   await cloud.signIn();
-  await tap(t('paywall.subscribe'));
+  await subscribe(phone);
   await cloud.see('cloud.empty');
   await capture('cloud-empty');
   await tap(t('cloud.backUpAndUpload'));

@@ -60,7 +60,7 @@ scene('merge preview', async (phone, capture) => {
   await openList(phone, 'phone');
   await tap('Ana Ruiz');
   await capture('merge-preview');
-  await page.getByText('Other name').scrollIntoViewIfNeeded();
+  await page.getByText('Anna Ruiz').last().scrollIntoViewIfNeeded();
   await capture('merge-preview-result');
   await tap(t('mergePreview.leaveOutCard', { number: 2 }));
   await capture('merge-preview-left-out');

@@ -37,7 +37,7 @@ scene('groups', async (phone, capture) => {
   await tap(t('groups.email'));
   await capture('group-email');
   await tap(t('common.close'), await phone.dialog());
-  await tap('Grandpa');
+  await phone.page.getByRole('button').getByText('Grandpa').click();
   await tap(t('contact.addToGroup'));
   await capture('contact-add-to-group');
   await tap(t('common.close'), await phone.dialog());
