@@ -100,24 +100,28 @@ export const MatchList = memo(function MatchList({
   );
   return (
     <View style={styles.fill}>
-      {results.length > 0 ? (
-        <List
-          ref={list}
-          drawDistance={DRAW_DISTANCE}
-          data={shown}
-          onEndReached={() => setLimit(shown.length + MATCHES_AT_A_TIME)}
-          renderItem={({ item }) => (
-            <MatchRow
-              contact={item}
-              match={matchOf(item)}
-              onCall={number => start('call', number)}
-            />
+      {/* The list is there even when empty, so that the first key need not build it. */}
+      <List
+        ref={list}
+        drawDistance={DRAW_DISTANCE}
+        data={shown}
+        onEndReached={() => setLimit(shown.length + MATCHES_AT_A_TIME)}
+        renderItem={({ item }) => (
+          <MatchRow
+            contact={item}
+            match={matchOf(item)}
+            onCall={number => start('call', number)}
+          />
+        )}
+      />
+      {results.length === 0 && (
+        <View style={StyleSheet.absoluteFill}>
+          {status === 'indexing' ? (
+            <Skeleton rows={3} />
+          ) : (
+            <Hint isIdle={status === 'idle'} />
           )}
-        />
-      ) : status === 'indexing' ? (
-        <Skeleton rows={3} />
-      ) : (
-        <Hint isIdle={status === 'idle'} />
+        </View>
       )}
     </View>
   );
