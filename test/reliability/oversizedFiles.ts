@@ -55,5 +55,9 @@ export const OVERSIZED_FILES: Record<string, OversizedFile> = {
     'PHOTO;ENCODING=b:',
     `${'A'.repeat(74)}\r\n `,
   ),
+  'a line folded at every letter': endlessCard('NOTE:', 'a\n '),
+  'soft breaks without an end': endlessCard('NOTE;QUOTED-PRINTABLE:', '=41=\n'),
   'too many properties': endlessCard('', 'TEL:1\n'),
+  'too many parameters': endlessCard('', `TEL${';A'.repeat(19_000)}:1\n`),
+  'cards nested without an end': endlessCard('', 'AGENT:\nBEGIN:VCARD\n'),
 };

@@ -10,6 +10,8 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 export const MAX_CARD_BYTES = MAX_CARD_MEGABYTES * MEGABYTE;
 /** For the properties of a card, and for the parts of one property. */
 export const MAX_CARD_VALUES = 20_000;
+/** Lines and parameters, which cost far more than their bytes. A folded photo of the largest size fits. */
+export const MAX_CARD_PIECES = 600_000;
 
 export function checkFileLimits(count: number, sizeBytes: number) {
   if (sizeBytes > MAX_FILE_BYTES) {

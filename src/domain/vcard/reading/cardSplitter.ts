@@ -1,4 +1,9 @@
-import { cardTooLarge, MAX_CARD_BYTES, MAX_CARD_VALUES } from '../limits';
+import {
+  cardTooLarge,
+  MAX_CARD_BYTES,
+  MAX_CARD_PIECES,
+  MAX_CARD_VALUES,
+} from '../limits';
 import { createHeadParser, NO_HEAD, type Head } from './head';
 import type { Property } from './property';
 
@@ -13,11 +18,12 @@ const FOLDED_ESCAPE = /^[ \t](?==(?:[89AB]|0A))/i;
 export function createCardSplitter(
   onCard: (lines: Property[], hasEnd: boolean) => void,
 ) {
-  const headOf = createHeadParser();
+  const parseHead = createHeadParser();
   const seen = { otherText: false, endWithoutBegin: false };
   let lineNumber = 0;
   let card: Property[] | undefined;
   let cardBytes = 0;
+  let cardPieces = 0;
   /** How many cards are open within this one: vCard 2.1 nests an AGENT's. */
   let depth = 0;
   /** Space around BEGIN. While every line has it too, it is not part of the text. */
@@ -27,9 +33,15 @@ export function createCardSplitter(
   let awaitsColon = false;
   let afterSoftBreak = false;
 
+  function headOf(line: string) {
+    const head = parseHead(line);
+    cardPieces += head.pieces;
+    return head;
+  }
+
   function begin(spaceBefore: string, spaceAfter: string) {
     card = [];
-    cardBytes = 0;
+    cardBytes = cardPieces = 0;
     indent = spaceBefore;
     padding = spaceAfter;
   }
@@ -107,7 +119,9 @@ export function createCardSplitter(
     lineNumber++;
     if (!card) return lookForBegin(physical);
     cardBytes += physical.length + 1;
-    if (cardBytes > MAX_CARD_BYTES) throw cardTooLarge();
+    if (cardBytes > MAX_CARD_BYTES || ++cardPieces > MAX_CARD_PIECES) {
+      throw cardTooLarge();
+    }
     const line = indent || padding ? withoutMargins(physical) : physical;
     if (open && afterSoftBreak) {
       return append(open, line.replace(FOLDED_ESCAPE, ''));

@@ -9,6 +9,8 @@ import { decodeLeniently, detach, undoQuotedPrintable } from './decoding';
 export interface Head {
   /** With the colon. */
   length: number;
+  /** How many parameters and types it is written with. */
+  pieces: number;
   /** Upper case, like the name and the names of parameters. '' for none. */
   group: string;
   name: string;
@@ -29,6 +31,7 @@ export interface Head {
 /** The head of a line that is no property. */
 export const NO_HEAD: Head = {
   length: 0,
+  pieces: 0,
   group: '',
   name: 'X-UNREADABLE-LINE',
   mayBeStructure: true,
@@ -109,6 +112,7 @@ function parseHead(line: string): Head {
   const charset = parameters.get('CHARSET') || 'utf-8';
   return {
     length: scanned.end + 1,
+    pieces: scanned.parameters.length + types.length,
     group: detach(named[1] ?? '').toUpperCase(),
     name,
     mayBeStructure: name === 'BEGIN' || name === 'END' || name === 'AGENT',
