@@ -51,7 +51,9 @@ scene('offline', async (phone, capture) => {
   await phone.tab('Tools');
   await tap(t('tools.backups'));
   await capture('offline-backups');
-  await tap(t('common.back'));
+  await phone.page
+    .getByRole('button', { name: await t('common.back'), exact: true })
+    .click();
   await tap(t('settings.title'));
   await tap(t('account.signIn'));
   await capture('offline-sign-in');

@@ -74,14 +74,15 @@ export function Dialog({
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
+const useStyles = makeStyles(({ colors, shadows, dark }) => ({
   box: {
     minWidth: 0,
     margin: 0,
     padding: 0,
     borderWidth: 1,
     borderRadius: radius.xl,
-    borderColor: colors.border,
+    // The library's backdrop is too faint to set a dark box apart.
+    borderColor: dark ? colors.outline : colors.border,
     backgroundColor: colors.background,
     boxShadow: shadows.raised,
   },
