@@ -4,6 +4,7 @@ import { Problem } from '../domain/problem';
 const SLICE_MS = 24;
 // The tap that starts a job is drawn in the same turn as its first slice.
 const FIRST_SLICE_MS = 4;
+const MOST_SETTLING_TRIES = 6;
 
 // All jobs run on one thread. With a clock each, the slices of one after another would add up.
 let sliceEnd = 0;
@@ -35,6 +36,15 @@ export function createPacer(signal?: AbortSignal) {
       }, 0);
     });
   };
+}
+
+/** Waits until a timer is on time, which shows that the screen has finished drawing. */
+export async function letScreenSettle() {
+  for (let tries = 0; tries < MOST_SETTLING_TRIES; tries++) {
+    const start = Date.now();
+    await new Promise(resolve => setTimeout(resolve, SLICE_MS));
+    if (Date.now() - start < 2 * SLICE_MS) return;
+  }
 }
 
 /** Runs a pure generator in slices. It should yield every few milliseconds. */

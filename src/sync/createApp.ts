@@ -33,7 +33,9 @@ export function createApp(services: Services) {
     await loadRecords();
     startAutoSave(core, runInBackground);
     startCloud(core);
-    await Promise.all([language.start(), watchBook(core)]);
+    // Nothing can be drawn without the texts, so reading must not delay them.
+    await language.start();
+    await watchBook(core);
   }
 
   return {

@@ -6,7 +6,12 @@ import {
 } from '../../domain/contact/linkRecords';
 import type { Contact, ContactRecord } from '../../domain/contact/types';
 import { isProblem, Problem } from '../../domain/problem';
-import { createPacer, mapPaced, type JobOptions } from '../../services/pacing';
+import {
+  createPacer,
+  letScreenSettle,
+  mapPaced,
+  type JobOptions,
+} from '../../services/pacing';
 import { canRead, type BookState } from '../../store/bookStore';
 import type { Core } from '../../store/core';
 import { followPeople } from '../marks/followPeople';
@@ -49,7 +54,11 @@ async function readContacts(core: Core, { signal, onProgress }: JobOptions) {
   const pace = createPacer(signal);
   const records: ContactRecord[] = [];
   await addressBook.readAll(async (page, total) => {
-    if (isFirstRead && records.length === 0) showEarly(core, page);
+    if (isFirstRead && records.length === 0) {
+      showEarly(core, page);
+      // The first rows are drawn before the rest competes for the thread.
+      if (page.length < total) await letScreenSettle();
+    }
     const { byId } = core.book.getState();
     records.push(
       ...page.map(each => knownOrFresh(byId.get(each.contactId), each)),
