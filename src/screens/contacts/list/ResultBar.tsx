@@ -79,7 +79,7 @@ export function ResultBar({ search, filtering }: ResultBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.sm },
+  bar: { justifyContent: 'flex-end', paddingHorizontal: space.sm },
   count: { flexGrow: 1, paddingVertical: space.xs },
   action: { paddingHorizontal: space.sm },
 });
