@@ -7,7 +7,7 @@ import { useFormats } from '../hooks/useLocale';
 import { makeStyles, radius, space, TOUCH } from '../theme';
 import { Icon, Stack, Text, Touchable, type TouchableProps } from './ui';
 
-export const ACTION_ICONS = {
+const ACTION_ICONS = {
   call: 'call',
   text: 'chatbubble',
   faceTime: 'videocam',

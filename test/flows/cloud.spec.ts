@@ -107,10 +107,15 @@ test('a restore carries on after a 401 and a 403', async ({ phone }) => {
   await phone.tap('Restore from cloud');
   await phone.tap('Subscribe');
   await cloud.see('cloud.alsoHere');
+  const sheet = await cloud.openSheet();
+  // The app must learn of both from the download, not from a call still under way.
+  await expect
+    .poll(() => phone.run(({ app }) => app.core.cloud.queryClient.isFetching()))
+    .toBe(0);
   await phone.run(({ phone }) => phone.cloud.store.lapse());
   await cloud.setSwitches({ fault: '401' });
 
-  await phone.tap('Restore', await cloud.openSheet());
+  await phone.tap('Restore', sheet);
   await cloud.see('signIn.apple');
   await cloud.setSwitches({});
   await cloud.signIn();

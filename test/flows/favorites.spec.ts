@@ -28,6 +28,26 @@ const shownOrder = page =>
       .map(card => /Friend \d+/.exec(card.innerText)[0]),
   );
 
+const haptics = phone =>
+  phone.run(({ phone }) => phone.system.getState().haptics);
+
+/** Holds a card until it lifts. A list that has only just appeared is not measured yet. */
+async function lift(phone, target) {
+  const finger = await touchScreen(phone.page);
+  await expect(async () => {
+    await finger.down(target);
+    try {
+      await expect
+        .poll(() => haptics(phone), { timeout: 3000 })
+        .toContain('lift');
+    } catch (error) {
+      await finger.up();
+      throw error;
+    }
+  }).toPass({ timeout: 15_000 });
+  return finger;
+}
+
 test('acceptance 9: favorites', async ({ phone, page }) => {
   await phone.open({
     contacts: [person('Bob Stone', { mobile: '202-555-0100' })],
@@ -111,11 +131,7 @@ test('a held card can be dragged, calls nobody, and keeps its place', async ({
   page,
 }) => {
   await phone.open({ contacts: friends(3) });
-  const haptics = () =>
-    phone.run(({ phone }) => phone.system.getState().haptics);
-  const finger = await touchScreen(page);
-  await finger.down(button(page, 'Call Friend 1'));
-  await expect.poll(haptics).toContain('lift');
+  const finger = await lift(phone, button(page, 'Call Friend 1'));
   await finger.moveBy(0, 320);
   await finger.up();
 
@@ -123,7 +139,7 @@ test('a held card can be dragged, calls nobody, and keeps its place', async ({
   await expect
     .poll(() => phone.run(({ app }) => app.core.favorites.getState()[2].name))
     .toBe('friend 1');
-  expect(await haptics()).toContain('tick');
+  expect(await haptics(phone)).toContain('tick');
   expect(await phone.links()).toEqual([]);
   await phone.restart();
   await expect.poll(() => shownOrder(page)).toEqual(expected);
@@ -131,11 +147,8 @@ test('a held card can be dragged, calls nobody, and keeps its place', async ({
 
 test('a card held at the edge scrolls the list', async ({ phone, page }) => {
   await phone.open({ contacts: friends(12) });
-  const finger = await touchScreen(page);
-  await finger.down(page.getByText('Friend 1', { exact: true }));
-  await expect
-    .poll(() => phone.run(({ phone }) => phone.system.getState().haptics))
-    .toContain('lift');
+  await expect(cards(page)).toHaveCount(12);
+  const finger = await lift(phone, page.getByText('Friend 1', { exact: true }));
   await finger.moveBy(0, 660);
   await expect(page.getByText('Friend 12', { exact: true })).toBeInViewport();
   await finger.up();
