@@ -9,11 +9,15 @@ import { wholeCard } from '../merging/wholeCard';
 import { isSameAccount } from './accounts';
 import type { Doubtful, FileCard } from './types';
 
-/** Divides a file's cards into the missing, the doubtful, and those of each contact. */
+/**
+ * Divides a file's cards into the missing, the doubtful, and those of each contact.
+ * `stubPhotos` has the photo keys of the contacts that Replace cannot write to.
+ */
 export function* divideCards(
   entries: readonly FileCard[],
   contacts: readonly Contact[],
   containers: readonly Container[],
+  stubPhotos: ReadonlyMap<Contact, string | undefined>,
 ) {
   // A SIM's or a messenger's entry is no reason to leave out a fuller card.
   const whole: Contact[] = [];
@@ -24,7 +28,7 @@ export function* divideCards(
   }
 
   function stubMatch(
-    { card, accounts }: FileCard,
+    { card, accounts, photoKey }: FileCard,
     match: CardMatch,
   ): CardMatch {
     const isItsSource = ({ containerId }: Contact) =>
@@ -38,6 +42,7 @@ export function* divideCards(
       ?.find(
         stub =>
           (match.kind !== 'alreadyHere' || isItsSource(stub)) &&
+          (!photoKey || photoKey === stubPhotos.get(stub)) &&
           missingValues(card, wholeCard(stub)).length === 0,
       );
     return contact

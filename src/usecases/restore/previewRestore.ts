@@ -1,6 +1,7 @@
 import { uniteMarks, type Marks } from '../../domain/contact/marks';
-import type { Contact } from '../../domain/contact/types';
+import type { Contact, Container } from '../../domain/contact/types';
 import { stretch } from '../../domain/matching/steps';
+import { canBePrimary } from '../../domain/merging/choosePrimary';
 import { divideCards } from '../../domain/restore/divideCards';
 import { planReplacement } from '../../domain/restore/replace';
 import type { FileCard, Preview } from '../../domain/restore/types';
@@ -31,6 +32,19 @@ async function holdsPhoto(core: Core, contact: Contact, cards: FileCard[]) {
   return false;
 }
 
+async function readStubPhotos(
+  core: Core,
+  contacts: readonly Contact[],
+  containers: readonly Container[],
+) {
+  const keys = new Map<Contact, string | undefined>();
+  for (const contact of contacts) {
+    if (!contact.photo || canBePrimary(contact, containers)) continue;
+    keys.set(contact, await storedPhotoKey(core, contact.photo));
+  }
+  return keys;
+}
+
 /** Where each card stands to the phone as it is. It changes nothing. */
 export async function previewRestore(
   core: Core,
@@ -41,7 +55,8 @@ export async function previewRestore(
   const { contacts, containers } =
     book.status === 'ready' ? book : await readBook(core);
   const marksOf = await readMarks(core);
-  const dividing = divideCards(fileCards, contacts, containers);
+  const stubPhotos = await readStubPhotos(core, contacts, containers);
+  const dividing = divideCards(fileCards, contacts, containers, stubPhotos);
   const { missing, doubtful, found } = await runPaced(
     stretch(0, MATCHING_PERCENT, dividing),
     job,

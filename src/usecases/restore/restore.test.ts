@@ -118,6 +118,26 @@ describe('the preview', () => {
       expect(names(preview.missing)).toEqual(['Ana Ruiz']);
     },
   );
+
+  test('a messenger’s entry with another photo does not keep the card out', async () => {
+    const avatar = { kind: 'inline', base64: '/9j/4AAA1000' };
+    const { core, file } = await phoneWith(
+      backupOf([
+        person('Ana Ruiz', { ...ana, photo }),
+        person('Bob Stone', { ...bob, photo }),
+      ]),
+      {
+        platform: 'android',
+        contacts: [
+          person('Ana Ruiz', { ...ana, account: 'readOnly', photo: avatar }),
+          person('Bob Stone', { ...bob, account: 'readOnly', photo }),
+        ],
+      },
+    );
+    const { preview } = await restoreFile(core, { file });
+    expect(names(preview.missing)).toEqual(['Ana Ruiz']);
+    expect((await prepareRestore(core, { file })).plan.steps).toEqual([]);
+  });
 });
 
 test('stars and groups come back without rewriting who is here, and Undo takes them off', async () => {
