@@ -143,6 +143,17 @@ test('the moved card stays if its old account now drops a field', async () => {
   expect(everyone(core).flatMap(each => each.phones)).toHaveLength(1);
 });
 
+test('a field that the account drops from a reverted card is named', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [ana, person('Ana Ruiz', { email: 'ana@example.com' })],
+  });
+  const { id } = await runBatch(core, merging(everyone(core)));
+  phone.contacts.dropFields('local', ['phones']);
+  expect((await undoBatch(core, id)).exceptions).toEqual([
+    { name: 'Ana Ruiz', reason: 'incomplete', fields: ['phones'] },
+  ]);
+});
+
 test('a deleted contact that is already back is not doubled', async () => {
   const { core, phone } = await testPhone({ contacts: [ana] });
   const { id } = await runBatch(core, planDelete(everyone(core)));

@@ -82,10 +82,13 @@ export async function writeUndo(
     putBack,
   );
   const exceptions: Exception[] = [];
+  const droppedFrom = (some: PutBack[]) => [
+    ...new Set(some.flatMap(each => dropped.get(each) ?? [])),
+  ];
   const whole: UndoStep[] = [];
   for (const step of steps) {
     const { name, restores, reverts, removals } = step;
-    const fields = [...new Set(restores.flatMap(r => dropped.get(r) ?? []))];
+    const fields = droppedFrom(restores);
     const reason = reverts.length + removals.length ? 'kept' : 'incomplete';
     if (fields.length > 0) exceptions.push({ name, reason, fields });
     else whole.push(step);
@@ -94,6 +97,11 @@ export async function writeUndo(
     whole.flatMap(step => step.reverts),
     putBack,
   );
+  for (const { name, reverts } of whole) {
+    const fields = droppedFrom(reverts);
+    if (fields.length === 0) continue;
+    exceptions.push({ name, reason: 'incomplete', fields });
+  }
 
   const located = new Map([...found, ...written]);
   const links = brokenLinks(open.journal, located);
