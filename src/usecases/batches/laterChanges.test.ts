@@ -73,6 +73,22 @@ describe('after a move that stopped between its copy and its delete', () => {
   });
 });
 
+test('Undo learns which of several accounts refuses, and then gets through', async () => {
+  const { core, phone, recordIds } = await testPhone({
+    contacts: [
+      ana,
+      person('A Ruiz', { mobile, account: 'readOnly' }),
+      person('Ana', { jobTitle: 'Chef', account: 'local' }),
+    ],
+  });
+  phone.contacts.failWrite(2);
+  const { id } = await runBatch(core, merging(everyone(core)));
+  await phone.contacts.remove(recordIds.slice(1));
+  expect(await undoBatch(core, id)).toMatchObject({ state: 'undoing' });
+  expect(await undoBatch(core, id)).toMatchObject({ state: 'undone' });
+  expect(await recordsOn(phone)).toHaveLength(3);
+});
+
 test('Undo asks before it removes an imported card that took in the original', async () => {
   const { core, phone } = await testPhone({ contacts: [ana] });
   const fuller = { ...ana.card, jobTitle: 'Chef' };

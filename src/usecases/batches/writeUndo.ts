@@ -42,6 +42,19 @@ async function operationOf(
   return { type: 'create', containerId, card, systemStarred, systemGroups };
 }
 
+/** The first card for an account goes alone, since iOS does not say which one refused. */
+function inTurns(restores: PutBack[]) {
+  const triedAccounts = new Set<string>();
+  const turns: PutBack[][] = [];
+  for (const each of restores) {
+    const { containerId } = each.before;
+    if (triedAccounts.has(containerId)) turns[turns.length - 1].push(each);
+    else turns.push([each], []);
+    triedAccounts.add(containerId);
+  }
+  return turns;
+}
+
 /** Like a batch, it takes nothing away until what replaces it has been read back. */
 export async function writeUndo(
   core: Core,
@@ -77,10 +90,9 @@ export async function writeUndo(
     });
   }
 
-  await inPages(
-    steps.flatMap(step => step.restores),
-    putBack,
-  );
+  for (const turn of inTurns(steps.flatMap(step => step.restores))) {
+    await inPages(turn, putBack);
+  }
   const exceptions: Exception[] = [];
   const droppedFrom = (some: PutBack[]) => [
     ...new Set(some.flatMap(each => dropped.get(each) ?? [])),
