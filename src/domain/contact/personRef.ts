@@ -43,6 +43,9 @@ const namesOf = (contact: Contact) =>
     ? [refName(contact)]
     : new Set([contact, ...contact.records.map(one => one.card)].map(refName));
 
+const hasNamelessCard = ({ records }: Contact) =>
+  records.some(({ card }) => !displayName({ ...card, phones: [], emails: [] }));
+
 /**
  * Finds whom a reference means in today's address book, or nobody. In a part of the
  * book the person may only be hidden, so there a look-alike never stands in.
@@ -68,14 +71,16 @@ export function createPersonFinder(
   }
 
   // A name alone could be a namesake, and a number alone someone on the same line.
-  function sameDetails(ref: PersonRef) {
+  function sameDetails(ref: PersonRef, holder?: Contact) {
     byName ??= indexBy(byId.values(), namesOf);
     const namesakes = byName.get(ref.name) ?? [];
     const { prints = [] } = ref;
     const identical = namesakes.find(
       one => printsOf(one).join() === prints.join(),
     );
-    if (identical || !isWholeBook) return identical;
+    // A card without a name goes by its number or email, so one edit changes both.
+    const mayBeEdited = holder && [holder, ...namesakes].every(hasNamelessCard);
+    if (identical || mayBeEdited || !isWholeBook) return identical;
     const inCommon = (contact: Contact) =>
       sharedKeys(ref, contact) +
       printsOf(contact).filter(print => prints.includes(print)).length;
@@ -92,6 +97,6 @@ export function createPersonFinder(
     const holder = holderOfRecords(ref);
     if (holder && resembles(ref, holder)) return holder;
     // Android numbers its records afresh after a reset, so an id can be reused.
-    return sameDetails(ref) ?? holder;
+    return sameDetails(ref, holder) ?? holder;
   };
 }

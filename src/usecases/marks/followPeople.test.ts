@@ -76,6 +76,20 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(core.favorites.getState()).toMatchObject([{ contactId: id }]);
   });
 
+  test('they stay on a card without a name when its number is changed', async () => {
+    const { core, phone, recordIds } = await testPhone({
+      platform,
+      contacts: [
+        person('', { phones: landline, note: 'Door code' }),
+        person('', { phones: landline, star: 0, groups: ['Family'] }),
+      ],
+    });
+    await phone.contacts.edit(recordIds[1], () =>
+      card('', { mobile: '600999888' }),
+    );
+    expect(await marked(core)).toEqual(['600999888']);
+  });
+
   test('they follow linked records that come back in another order', async () => {
     const linked = [
       person('Di Moss', {
