@@ -21,7 +21,7 @@ export interface UndoStep {
   restores: PutBack[];
   reverts: PutBack[];
   removals: ContactRecord[];
-  /** Records to revert or remove that are no longer as the batch left them. */
+  /** Records to revert or remove that have changed since, and sources that have lost a value. */
   edited: ContactRecord[];
   /** One of the records to revert or remove was recognized without its id. */
   guessed: boolean;
@@ -30,6 +30,12 @@ export interface UndoStep {
 const isAsBefore = (before: ContactRecord, now: ContactRecord) =>
   hashCard(before.card) === hashCard(now.card) &&
   before.systemStarred === now.systemStarred;
+
+const hasPhotoOf = ({ card: { photo } }: ContactRecord, now: ContactRecord) =>
+  !photo || photoKey(photo) === photoKey(now.card.photo);
+
+const holdsAllOf = (before: ContactRecord, now: ContactRecord) =>
+  hasPhotoOf(before, now) && missingValues(before.card, now.card).length === 0;
 
 /** `mergedSince` has the prints of the cards that later merges wrote or deleted. */
 export function planUndoStep(
@@ -48,8 +54,8 @@ export function planUndoStep(
   for (const before of deletes) {
     const now = located.get(before.id);
     if (now && missingValues(before.card, now.card).length === 0) {
+      if (hasPhotoOf(before, now)) continue;
       const { photo } = before.card;
-      if (!photo || photoKey(photo) === photoKey(now.card.photo)) continue;
       undo.reverts.push({
         before: { ...before, card: { ...now.card, photo } },
         now,
@@ -80,8 +86,12 @@ export function planUndoStep(
   }
   if (undo.reverts.length + undo.removals.length > 0) {
     // The user may have finished the job by hand, and only the copy is left.
-    const gone = kept.filter(record => !isStillThere(record, located));
-    undo.restores.push(...gone.map(before => ({ before })));
+    for (const before of kept) {
+      const now = located.get(before.id);
+      if (!now || !isStillThere(before, located))
+        undo.restores.push({ before });
+      else if (!holdsAllOf(before, now)) undo.edited.push(now);
+    }
   }
   return undo;
 }

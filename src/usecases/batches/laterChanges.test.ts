@@ -65,6 +65,12 @@ describe('after a move that stopped between its copy and its delete', () => {
     ]);
   });
 
+  test('Undo asks first if only the copy still has a value', async () => {
+    const { core, phone, recordIds, id } = await halfMoved();
+    await phone.contacts.edit(recordIds[0], card => ({ ...card, phones: [] }));
+    await expectQuestion(core, id);
+  });
+
   test('Undo passes the copy’s star to the source', async () => {
     const { core, phone, id } = await halfMoved();
     await star(core, [everyone(core)[1]]);
