@@ -33,8 +33,9 @@ export interface JournalStep {
     marks?: Marks;
     onlyMarks?: boolean;
   }[];
+  /** Every source, until the outcome tells which of them stayed. */
   deletes: ContactRecord[];
-  /** Sources that were to be deleted, and stayed. */
+  /** Sources that stayed beside their copy. */
   kept?: ContactRecord[];
 }
 

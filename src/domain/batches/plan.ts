@@ -29,6 +29,8 @@ export interface Step {
   writes: readonly CardWrite[];
   /** Records of `contacts`. A read-only one stays, and the result says so. */
   deletes: readonly ContactRecord[];
+  /** Records that give values to the writes, and stay. */
+  kept?: readonly ContactRecord[];
 }
 
 /** Steps that are too large to hold all at once. */

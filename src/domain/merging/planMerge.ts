@@ -101,6 +101,7 @@ export function planMerge(
       deletes: sources.filter(
         one => one !== record && !keptForNote.includes(one),
       ),
+      kept: keptForNote,
     },
     primary,
     card,

@@ -9,6 +9,7 @@ import { everythingOn } from '../../../test/support/killablePhone';
 import { person } from '../../../test/support/people';
 import { startCore, testPhone } from '../../../test/support/testPhone';
 import { planDelete } from '../../domain/batches/planDelete';
+import { planMerge } from '../../domain/merging/planMerge';
 import { saveIfChanged } from '../../sync/autoSave';
 import { listBackups } from '../backups/catalog';
 import { readSavedCards } from '../backups/openBackup';
@@ -77,6 +78,19 @@ describe('after a move that stopped between its copy and its delete', () => {
     await undoBatch(core, id);
     expect(await recordsOn(phone)).toMatchObject([starred]);
   });
+});
+
+test('Undo brings back a card that stayed for want of notes, and was deleted by hand', async () => {
+  const { core, phone, recordIds } = await testPhone({
+    contacts: [ana, person('Mum', { email: 'ana@example.com' })],
+  });
+  await phone.contacts.setNotesAvailable(false);
+  const book = await readBook(core);
+  const { step } = planMerge(book.contacts, book, book.contacts[0])!;
+  const { id } = await runBatch(core, { kind: 'merge', steps: [step] });
+  await phone.contacts.remove(recordIds.slice(1));
+  await undoBatch(core, id);
+  expect(everyone(core).flatMap(each => each.emails)).toHaveLength(1);
 });
 
 test('Undo learns which of several accounts refuses, and then gets through', async () => {

@@ -46,7 +46,7 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
 
   const journalStep = (step: Step): JournalStep => ({
     name: stepName(step),
-    deletes: [...step.deletes],
+    deletes: step.deletes.concat(step.kept ?? []),
     writes: operationsOf(step).map(write => {
       const { marks } = write;
       const card = addressBook.fit(write.card);
