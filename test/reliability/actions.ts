@@ -57,6 +57,9 @@ export const edit = action(
       card(name),
       part === 'jobTitle' ? part : 'phone',
     );
+    const field = part === 'jobTitle' ? part : 'phones';
+    // The editor does not check that the account kept what was typed.
+    const mustBeSaved = part !== 'name' && field !== mint.unstored;
     const { givenName, familyName, jobTitle, phones } = formOf(typed);
     const [first, ...rest] = before.phones;
     const [changes, replaced] = {
@@ -77,7 +80,7 @@ export const edit = action(
       removes: ({ what, of }) =>
         what === replaced ||
         (part === 'jobTitle' && !of && !tokensOf(sight.records).includes(what)),
-      adds: part === 'name' ? [] : tokensIn(typed).map(what => ({ what })),
+      adds: mustBeSaved ? tokensIn(typed).map(what => ({ what })) : [],
     };
   },
 );

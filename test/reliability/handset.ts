@@ -10,6 +10,7 @@ import { createCore, type Core } from '../../src/store/core';
 import { listBatches } from '../../src/usecases/batches/journals';
 import { readBook } from '../../src/usecases/book/readBook';
 import { killablePhone } from '../support/killablePhone';
+import type { Gap } from './gaps';
 
 export type Mishap =
   | { fault: 'fail' | 'kill'; atWrite: number }
@@ -42,6 +43,7 @@ export type Handset = Awaited<ReturnType<typeof createHandset>>;
 export async function createHandset(
   platform: PhonePlatform,
   contacts: SeedContact[],
+  gap: Gap,
 ) {
   const memory = createMemoryDisk();
   const keys = new Set<string>();
@@ -54,6 +56,7 @@ export async function createHandset(
   };
   const phone = await createStandInPhone({ platform, disk });
   await seedPhone(phone, { contacts });
+  await gap.impose(phone);
 
   function newProcess() {
     const { services, strike } = killablePhone(phone);
@@ -92,6 +95,8 @@ export async function createHandset(
     platform,
     system: phone.contacts,
     attempt,
+    droppingAccount: gap.account && phone.contacts.accounts[gap.account],
+    imposeGap: () => gap.impose(phone),
     isRunning: () => app.isRunning,
 
     async open() {
@@ -111,8 +116,9 @@ export async function createHandset(
       const entries: [string, unknown][] = [];
       for (const key of keys) entries.push([key, await disk.get(key)]);
       await copied.setMany(entries);
-      const { services } = await createStandInPhone({ platform, disk: copied });
-      const core = createCore(services);
+      const twin = await createStandInPhone({ platform, disk: copied });
+      await gap.impose(twin);
+      const core = createCore(twin.services);
       await catchUp(core);
       return { core, disk: copied };
     },

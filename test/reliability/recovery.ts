@@ -1,7 +1,9 @@
 import { restoreFile } from '../../dev/restoreFile';
 import { createMemoryDisk } from '../../dev/standins/disk';
+import { moveTargets, planMove } from '../../src/domain/batches/planMove';
 import type { Backup } from '../../src/repositories/backupCatalog';
 import { backupFile } from '../../src/usecases/backups/catalog';
+import { runBatch } from '../../src/usecases/batches/runBatch';
 import { undoBatch } from '../../src/usecases/batches/undoBatch';
 import { readBook } from '../../src/usecases/book/readBook';
 import { testPhone } from '../support/testPhone';
@@ -24,9 +26,23 @@ export const byUndo = (batchId: string): Recovery =>
 /** An iPhone shows that an account is read-only by refusing, and the user tries again. */
 async function restore(...request: Parameters<typeof restoreFile>) {
   const { result } = await restoreFile(...request);
-  if (!result.failedStep) return;
+  if (!result.failedStep) return result;
   await undoBatch(request[0], result.id);
-  await restoreFile(...request);
+  return (await restoreFile(...request)).result;
+}
+
+/** Told that an account cannot store a field, the user moves to another and restores there. */
+async function restoreAround(
+  { droppingAccount: source }: Handset,
+  ...[core, request]: Parameters<typeof restoreFile>
+) {
+  const { id, exceptions } = await restore(core, request);
+  if (!source || !exceptions.some(one => one.reason === 'incomplete')) return;
+  await undoBatch(core, id);
+  const { contacts, containers } = await readBook(core);
+  const [{ id: containerId }] = moveTargets(containers, source);
+  await runBatch(core, planMove(contacts, source, containerId));
+  await restore(core, { ...request, containerId });
 }
 
 /** The whole backup with Replace, or else one contact of it. */
@@ -34,7 +50,7 @@ export const byRestore = (backup: Backup): Recovery =>
   async function* (handset) {
     for (let position = -1; position < backup.contactCount; position++) {
       const copy = await handset.copy();
-      await restore(copy.core, {
+      await restoreAround(handset, copy.core, {
         file: backupFile(copy.core, backup),
         positions: position < 0 ? undefined : [position],
         replace: true,

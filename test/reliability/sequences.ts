@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import type { PhonePlatform } from '../../src/services/Device';
 import * as actions from './actions';
+import type { Gap } from './gaps';
 import { anyMishap, createHandset, type Handset } from './handset';
 import { createOracle, type Oracle } from './oracle';
 import { anyOutsideEvent } from './outside';
@@ -40,6 +41,7 @@ async function happen(
   // Nothing could tell who a card is once both its id and its details are new.
   if (world.hasUnseenChange) await world.handset.open();
   const terms = await event.make({ ...world, sight: oracle.sight() });
+  await world.handset.imposeGap();
   world.hasUnseenChange = true;
   await oracle.check({ ...terms, isOutside: true });
 }
@@ -94,13 +96,18 @@ const anyCommand = fc.oneof(
   { weight: 1, arbitrary: restart },
 );
 
-export const nothingIsLost = (platform: PhonePlatform) =>
+export const nothingIsLost = (
+  platform: PhonePlatform,
+  anyGap: fc.Arbitrary<Gap>,
+) =>
   fc.asyncProperty(
     fc.array(anySketch, { minLength: 1, maxLength: 8, size: 'max' }),
     fc.commands([anyCommand], { maxCommands: 16, size: 'max' }),
-    async (sketches, commands) => {
-      const mint = createMint();
-      const handset = await createHandset(platform, sketches.map(mint.record));
+    anyGap,
+    async (sketches, commands, gap) => {
+      const mint = createMint(gap.field);
+      const records = sketches.map(mint.record);
+      const handset = await createHandset(platform, records, gap);
       await handset.open();
       const model = await createOracle(handset);
       const real = { handset, mint, hasUnseenChange: false };

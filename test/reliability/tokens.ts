@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import type { SeedContact } from '../../dev/standins/seed';
+import type { CardField } from '../../src/domain/contact/card';
 import type { Card } from '../../src/domain/contact/types';
 import { person } from '../support/people';
 
@@ -71,19 +72,23 @@ export type Sketch = typeof anySketch extends fc.Arbitrary<infer S> ? S : never;
 
 export type Mint = ReturnType<typeof createMint>;
 
-export function createMint() {
+/** Each record gets a token outside the `unstored` field, for the oracle to know it by. */
+export function createMint(unstored?: CardField) {
+  const filler = unstored === 'note' ? 'address' : 'note';
   let count = SHARED.length;
   const withNew = (card: Card, kind: ValueKind): Card => ({
     ...card,
     ...VALUES[kind](count++, card),
   });
   return {
+    unstored,
     withNew,
     record({ name, shared, kinds, ...placement }: Sketch): SeedContact {
       const entry = person(name, { ...SHARED[shared], ...placement });
       const card = kinds.reduce(withNew, entry.card);
-      const isBlank = tokensIn(card).length === 0;
-      return { ...entry, card: isBlank ? withNew(card, 'note') : card };
+      const stored = unstored ? { ...card, [unstored]: undefined } : card;
+      const isBlank = tokensIn(stored).length === 0;
+      return { ...entry, card: isBlank ? withNew(card, filler) : card };
     },
   };
 }
