@@ -79,7 +79,7 @@ interface CheckMarkProps {
   radio?: boolean;
 }
 
-export function CheckMark({ checked, radio }: CheckMarkProps) {
+function CheckMark({ checked, radio }: CheckMarkProps) {
   const on = radio ? 'radio-button-on' : 'checkmark-circle';
   return (
     <Icon
