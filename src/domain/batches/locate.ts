@@ -1,4 +1,5 @@
 import { pairOff } from '../changes/pairOff';
+import { refKeys, refName } from '../contact/personRef';
 import type { ContactRecord, Container } from '../contact/types';
 import { missingValues } from '../merging/missingValues';
 import {
@@ -34,8 +35,13 @@ const within = (scope: string, keys: string[]) =>
   keys.map(key => `${scope}\n${key}`);
 
 // An id alone proves nothing: Android numbers its records afresh after a reset.
+const keptItsId = (one: Sought, { containerId, card }: ContactRecord) =>
+  containerId === one.containerId &&
+  (refName(card) === one.name ||
+    refKeys(card).some(key => one.keys.includes(key)));
+
+/** How a record is recognized under another id. */
 const SUREST_FIRST: ((one: Sought) => string[])[] = [
-  one => within(`${one.containerId} ${one.id}`, [one.name, ...one.keys]),
   one => within(one.containerId, prints(one)),
   one =>
     one.fate === 'deleted' ? [] : within(one.containerId, likenesses(one)),
@@ -81,13 +87,27 @@ export function* locate(
   sought: readonly Sought[],
   candidates: Iterable<ContactRecord>,
 ): Generator<void, Located> {
+  const unclaimed = new Map<string, ContactRecord>();
+  for (const record of candidates) unclaimed.set(record.id, record);
+  const located: Located = new Map();
+  const astray: Sought[] = [];
+  for (const one of sought) {
+    const record = unclaimed.get(one.id);
+    if (record && keptItsId(one, record)) {
+      located.set(one.id, record);
+      unclaimed.delete(one.id);
+    } else astray.push(one);
+    yield;
+  }
+
   const traced = [];
-  for (const record of candidates) {
+  for (const record of unclaimed.values()) {
     traced.push({ ...traceOf(record), record });
     yield;
   }
-  const { pairs } = yield* pairOff(sought, traced, SUREST_FIRST);
-  return new Map(pairs.map(([{ id }, { record }]) => [id, record]));
+  const { pairs } = yield* pairOff(astray, traced, SUREST_FIRST);
+  for (const [{ id }, { record }] of pairs) located.set(id, record);
+  return located;
 }
 
 /** Under another id, a card that lacks some of its values may be a namesake's. */
