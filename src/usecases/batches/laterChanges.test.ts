@@ -93,6 +93,21 @@ test('Undo brings back a card that stayed for want of notes, and was deleted by 
   expect(everyone(core).flatMap(each => each.emails)).toHaveLength(1);
 });
 
+test('Undo returns a value that the card’s new account drops', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Ana Ruiz', { mobile, jobTitle: 'Chef' })],
+  });
+  const [contact] = everyone(core);
+  const [record] = contact.records;
+  const writes = [{ type: 'update' as const, record, card: ana.card }];
+  const steps = [{ contacts: [contact], writes, deletes: [] }];
+  const { id } = await runBatch(core, { kind: 'restore', steps });
+  phone.contacts.dropFields('work', ['jobTitle']);
+  await runBatch(core, moving(everyone(core)[0], phone.contacts.accounts.work));
+  expect((await undoBatch(core, id)).exceptions).toEqual([]);
+  expect(everyone(core).map(each => each.jobTitle)).toContain('Chef');
+});
+
 test('Undo learns which of several accounts refuses, and then gets through', async () => {
   const { core, phone, recordIds } = await testPhone({
     contacts: [

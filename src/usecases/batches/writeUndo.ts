@@ -63,7 +63,7 @@ export async function writeUndo(
   { onProgress }: JobOptions,
 ) {
   const pace = createPacer();
-  const total = steps.reduce(
+  let total = steps.reduce(
     (sum, { restores, reverts, removals }) =>
       sum + restores.length + reverts.length + removals.length,
     0,
@@ -80,13 +80,13 @@ export async function writeUndo(
   }
 
   const written: Located = new Map();
-  const dropped = new Map<PutBack, CardField[]>();
+  const dropped = new Map<string, CardField[]>();
   async function putBack(page: PutBack[]) {
     const operations = page.map(each => operationOf(core, open, each));
     const readBack = await writeCards(core, await Promise.all(operations));
     page.forEach((each, index) => {
       written.set(each.before.id, readBack[index].record);
-      dropped.set(each, readBack[index].dropped);
+      dropped.set(each.before.id, readBack[index].dropped);
     });
   }
 
@@ -95,7 +95,7 @@ export async function writeUndo(
   }
   const exceptions: Exception[] = [];
   const droppedFrom = (some: PutBack[]) => [
-    ...new Set(some.flatMap(each => dropped.get(each) ?? [])),
+    ...new Set(some.flatMap(each => dropped.get(each.before.id) ?? [])),
   ];
   const whole: UndoStep[] = [];
   for (const step of steps) {
@@ -105,10 +105,15 @@ export async function writeUndo(
     if (fields.length > 0) exceptions.push({ name, reason, fields });
     else whole.push(step);
   }
-  await inPages(
-    whole.flatMap(step => step.reverts),
-    putBack,
-  );
+  const reverted = whole.flatMap(step => step.reverts);
+  await inPages(reverted, putBack);
+  // A card that has moved to an account with no room for it goes back to its own too.
+  const cramped = reverted
+    .filter(({ before, now }) => now?.containerId !== before.containerId)
+    .filter(({ before }) => dropped.get(before.id)?.length)
+    .map(({ before }) => ({ before }));
+  total += cramped.length;
+  await inPages(cramped, putBack);
   for (const { name, reverts } of whole) {
     const fields = droppedFrom(reverts);
     if (fields.length === 0) continue;
