@@ -1,4 +1,5 @@
 import {
+  differsFrom,
   formerRecords,
   writtenBy,
   type Journal,
@@ -134,6 +135,13 @@ export async function returnMarks(
   const peopleOf = (step: JournalStep) => [
     ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
   ];
+  // Undo takes marks off without asking, so never off a card that only looks alike.
+  const isSure = ({ onlyMarks, after }: JournalStep['writes'][number]) => {
+    const now = found.get(after.id);
+    return (
+      !onlyMarks || !now || now.id === after.id || !differsFrom(after, now)
+    );
+  };
   const touched = await mapPaced(journal.steps, step => {
     const people = peopleOf(step);
     const records = people.flatMap(person => person.traces);
@@ -142,9 +150,10 @@ export async function returnMarks(
     const known = [...givers.map(p => p.marks), ...marksAddedBy(step)];
     const contactOf = ({ id }: { id: string }) =>
       found.get(id)?.contactId ?? '';
-    const writtenIds = writtenBy(step).map(contactOf);
+    const written = writtenBy({ ...step, writes: step.writes.filter(isSure) });
+    const writtenIds = written.map(contactOf);
     const current = writtenIds.map(marksOf);
-    reset(writtenBy(step));
+    reset(written);
     reset(
       records.filter(
         one => found.has(one.id) && writtenIds.includes(contactOf(one)),

@@ -108,6 +108,21 @@ test('Undo returns a value that the card’s new account drops', async () => {
   expect(everyone(core).map(each => each.jobTitle)).toContain('Chef');
 });
 
+test('Undo of a restored star leaves the star of a look-alike', async () => {
+  const { core, phone, recordIds } = await testPhone({ contacts: [ana] });
+  const [contact] = everyone(core);
+  const [record] = contact.records;
+  const marks = { ...starred, groups: [] };
+  const write = { type: 'update' as const, record, card: record.card, marks };
+  const steps = [{ contacts: [contact], writes: [write], deletes: [] }];
+  const { id } = await runBatch(core, { kind: 'restore', steps });
+  await phone.contacts.remove(recordIds);
+  await phone.contacts.add([person('Ana Ruiz', { mobile, jobTitle: 'Chef' })]);
+  await star(core, (await readBook(core)).contacts);
+  await undoBatch(core, id);
+  expect(await recordsOn(phone)).toMatchObject([starred]);
+});
+
 test('Undo learns which of several accounts refuses, and then gets through', async () => {
   const { core, phone, recordIds } = await testPhone({
     contacts: [
