@@ -1,7 +1,7 @@
 import { card, person } from '../../test/support/people';
 import { testPhone } from '../../test/support/testPhone';
 import { contactFormSchema, formOf } from '../domain/editing/contactForm';
-import { editContact } from './saveContact';
+import { addContact, editContact } from './saveContact';
 
 async function openForm(contacts) {
   const { core, phone, recordIds } = await testPhone({
@@ -76,6 +76,24 @@ test('an unchanged form writes nothing, and a deleted contact is reported', asyn
   expect(phone.contacts.counters.writes).toBe(0);
   await phone.contacts.clear();
   await expect(save({ company: 'Globex' })).rejects.toThrow('contactGone');
+});
+
+test('a typed value that the account drops is reported', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Ana', { account: 'work' })],
+  });
+  phone.contacts.dropFields('work', ['birthday']);
+  const [ana] = core.book.getState().contacts;
+  const typed = {
+    ...formOf(ana),
+    birthday: { day: '9', month: '5', year: '' },
+  };
+  expect(await editContact(core, ana, formOf(ana), typed)).toEqual({
+    dropped: ['birthday'],
+  });
+  expect(await addContact(core, ana.containerId, typed)).toMatchObject({
+    dropped: ['birthday'],
+  });
 });
 
 test('an odd value that the card already had does not block saving', () => {

@@ -5,23 +5,25 @@ import { applyForm } from '../domain/editing/applyForm';
 import { formOf, type ContactForm } from '../domain/editing/contactForm';
 import { Problem } from '../domain/problem';
 import type { Core } from '../store/core';
+import { writeCards } from './batches/writeCards';
 import { rereadRecords } from './book/readBook';
 
+/** Like an edit, it names the fields that the account did not store. */
 export const addContact = (
   core: Core,
   containerId: string,
   form: ContactForm,
-): Promise<Contact> =>
+) =>
   core.writeLock.runExclusive(async () => {
     const blank = makeCard();
     const [card] = applyForm([blank], formOf(blank), form);
     if (hashCard(card) === hashCard(blank)) throw new Problem('emptyContact');
-    const ids = await core.services.addressBook.apply([
+    const [{ record, dropped }] = await writeCards(core, [
       { type: 'create', containerId, card },
     ]);
-    const [contact] = await rereadRecords(core, ids);
+    const [contact] = await rereadRecords(core, [record.id]);
     if (!contact) throw new Problem('writeFailed');
-    return contact;
+    return { contact, dropped };
   });
 
 /** Reads the records afresh, so that what another app changed meanwhile is kept. */
@@ -51,6 +53,7 @@ export const editContact = (
         card: cards[index],
       }))
       .filter(({ record, card }) => hashCard(card) !== hashCard(record.card));
-    if (updates.length > 0) await addressBook.apply(updates);
+    const readBack = await writeCards(core, updates);
     await rereadRecords(core, ids);
+    return { dropped: [...new Set(readBack.flatMap(each => each.dropped))] };
   });

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Panel, Row, RowGroup, Screen } from '../../../components/ui';
-import { makeCard } from '../../../domain/contact/card';
+import { makeCard, type CardField } from '../../../domain/contact/card';
 import { linkRecords } from '../../../domain/contact/linkRecords';
 import type { Contact, Container } from '../../../domain/contact/types';
 import {
@@ -83,19 +83,27 @@ export function ContactEditScreen({
     if (leave) navigation.dispatch(data.action);
   });
 
+  function report(dropped: CardField[]) {
+    const failure = dropped.length > 0;
+    const heading = t(failure ? 'batch.exceptions.incomplete' : 'edit.saved');
+    const fields = dropped.map(field => t(`fields.${field}`));
+    toast({ message: [heading, ...fields].join('\n'), failure });
+  }
+
   async function saveAndLeave(values: ContactForm) {
     if (contactId === undefined) {
       if (!account) throw new Problem('writeFailed');
-      const { id } = await addContact(core, account.id, values);
+      const added = await addContact(core, account.id, values);
       saved.current = true;
-      navigation.replace('ContactDetail', { contactId: id });
+      navigation.replace('ContactDetail', { contactId: added.contact.id });
+      report(added.dropped);
     } else {
       if (!contact) throw new Problem('contactGone');
-      await editContact(core, contact, initial, values);
+      const { dropped } = await editContact(core, contact, initial, values);
       saved.current = true;
       navigation.goBack();
+      if (isDirty) report(dropped);
     }
-    if (isDirty || !contact) toast({ message: t('edit.saved') });
   }
 
   const submit = (afterwards?: () => Promise<void>) =>
