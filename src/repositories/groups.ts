@@ -5,6 +5,10 @@ import { createStoredRecord, type RecordHost } from './storedRecord';
 
 export const MAX_GROUP_NAME_LENGTH = 50;
 
+/** Text from a file, cut to what a group's name may be. */
+export const asGroupName = (text: string) =>
+  [...text.trim()].slice(0, MAX_GROUP_NAME_LENGTH).join('').trim();
+
 const groupSchema = z.object({
   id: z.string(),
   name: z.string(),

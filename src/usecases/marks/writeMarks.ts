@@ -3,11 +3,7 @@ import { refTo } from '../../domain/contact/personRef';
 import type { Contact } from '../../domain/contact/types';
 import type { Favorite } from '../../repositories/favorites';
 import type { FirstSeen } from '../../repositories/firstSeen';
-import {
-  MAX_GROUP_NAME_LENGTH,
-  newGroup,
-  type Group,
-} from '../../repositories/groups';
+import { asGroupName, newGroup, type Group } from '../../repositories/groups';
 import type { Core } from '../../store/core';
 import { identityHash } from './followPeople';
 
@@ -43,7 +39,7 @@ function withMembers(groups: Group[], { add, cleared }: Change, now: Date) {
 
   for (const { contact, marks } of add) {
     for (const { id = '', name: given } of marks.groups) {
-      const name = [...given.trim()].slice(0, MAX_GROUP_NAME_LENGTH).join('');
+      const name = asGroupName(given);
       let draft = byId.get(id) ?? byName.get(name);
       if (!draft && name !== '') {
         draft = draftOf(newGroup(name, now));

@@ -5,7 +5,7 @@ import {
   type RestorePurpose,
 } from '../../domain/restore/types';
 import type { ReadEntry } from '../../domain/vcard/types';
-import { MAX_GROUP_NAME_LENGTH } from '../../repositories/groups';
+import { asGroupName } from '../../repositories/groups';
 import type { JobOptions } from '../../services/pacing';
 import type { NamedFile } from '../../services/Sharing';
 import type { Core } from '../../store/core';
@@ -28,9 +28,6 @@ export interface RestoreFile {
 }
 
 const NO_LINES: readonly string[] = [];
-
-const asGroupName = (text: string) =>
-  [...text.trim()].slice(0, MAX_GROUP_NAME_LENGTH).join('').trim();
 
 const groupNamesOf = (marks?: Marks) =>
   (marks?.groups ?? []).map(({ name }) => asGroupName(name)).filter(Boolean);
