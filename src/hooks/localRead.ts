@@ -1,6 +1,5 @@
 /** Query options for a result that is large, and of no use once its screen has closed. */
 export const LOCAL_READ = {
-  networkMode: 'always',
   staleTime: Infinity,
   gcTime: 0,
   retry: false,

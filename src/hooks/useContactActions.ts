@@ -13,7 +13,6 @@ export function useContactActions() {
   const { data: hasFaceTime } = useQuery({
     queryKey: ['faceTime'],
     queryFn: () => device.supportsFaceTime(),
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: Infinity,
   });

@@ -25,7 +25,6 @@ export function usePhotoUri(card: Card, fullSize = false): string | undefined {
           const base64 = await addressBook.readPhoto(stored.recordId);
           return base64 ? dataUri(base64) : null;
         },
-    networkMode: 'always',
     staleTime: Infinity,
     gcTime: 30_000,
     retry: false,

@@ -22,7 +22,6 @@ function Changes() {
   const { error, refetch } = useQuery({
     queryKey: ['batches'],
     queryFn: () => listBatches(core),
-    networkMode: 'always',
     retry: false,
     gcTime: 0,
   });
