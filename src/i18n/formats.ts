@@ -7,6 +7,7 @@ import {
 import type { TFunction } from 'i18next';
 import { isStandardLabel, type Label } from '../domain/contact/labels';
 import { displayName } from '../domain/contact/names';
+import type { CaptionKey } from '../domain/contact/noteCaptions';
 import type { Card, Container, PartialDate } from '../domain/contact/types';
 import type { Clock } from '../services/Device';
 import { isolate, leftToRight } from './bidi';
@@ -117,6 +118,9 @@ export function createFormats(
 
     label: (label: Label): string =>
       isStandardLabel(label) ? t(`labels.${label}`) : label,
+
+    /** What a merge calls a field in the note. */
+    caption: (key: CaptionKey): string => t(`fields.${key}`),
 
     account: (account?: Pick<Container, 'name'>): string =>
       account?.name || t('accounts.thisPhone'),

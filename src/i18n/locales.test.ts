@@ -1,3 +1,4 @@
+import knownCaptions from '../domain/contact/knownCaptions.json';
 import { LANGUAGES, resolveLanguage } from './languages';
 import { loadLocale } from './localeFiles';
 import en from './locales/en.json';
@@ -52,6 +53,17 @@ describe.each(LANGUAGES)('%s', language => {
       );
     });
     expect(faulty).toEqual([]);
+  });
+
+  test('has only captions that a later merge will know in a note', async () => {
+    const { fields } = (await loadLocale(language)).texts;
+    const keysOf = caption =>
+      Object.keys(knownCaptions).filter(key =>
+        knownCaptions[key].includes(caption),
+      );
+    for (const key of Object.keys(knownCaptions)) {
+      expect([fields[key], keysOf(fields[key])]).toEqual([fields[key], [key]]);
+    }
   });
 
   if (language !== 'en') {

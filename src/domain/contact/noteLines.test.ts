@@ -23,6 +23,26 @@ test('a line that is only the start of another is still added', () => {
   );
 });
 
+test.each([
+  ['Empresa: Acme', 'Company: Acme'],
+  ['Teléfono (Boat: aft): 123', 'Telefon (Boat: aft): 123'],
+  ['Phonetic company: Akumi', 'Firma (phonetisch): Akumi'],
+  ['Kind: company', 'Als Firma geführt'],
+])('"%s" already says "%s"', (held, line) => {
+  const card = makeCard({ note: `Tea\n${held}\nCoffee` });
+  expect(withNoteLines(card, [line])).toBe(card);
+});
+
+test.each([
+  ['Departamento: Sales', 'Job title: Sales'],
+  ['Wife: Ana', 'Other name: Ana'],
+  ['Empresa', 'Company'],
+])('"%s" does not say "%s"', (note, line) => {
+  expect(withNoteLines(makeCard({ note }), [line]).note).toBe(
+    `${note}\n${line}`,
+  );
+});
+
 test('the note keeps its text, gains each line, and never repeats one', () => {
   fc.assert(
     fc.property(cardArbitrary, card => {

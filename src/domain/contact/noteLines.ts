@@ -1,5 +1,11 @@
 import type { ListField, TextField } from './card';
 import type { Label } from './labels';
+import {
+  standardCaptions,
+  withStandardCaption,
+  type CaptionKey,
+  type Captions,
+} from './noteCaptions';
 import type { CalendarDate, Card, PartialDate } from './types';
 
 /** What a note line can hold: a single field's value, or one entry of a list. */
@@ -14,7 +20,11 @@ const listed = (parts: (string | false | undefined)[]) =>
 export const captionedLine = (caption: string, label: Label, value: string) =>
   `${label ? `${caption} (${label})` : caption}: ${value}`;
 
-const captioned = (caption: string) => (text: string) =>
+const captioned = (key: CaptionKey) => (text: string, captions: Captions) =>
+  captionedLine(captions(key), '', text);
+
+// A merge notes a name whole, so its parts have only standard captions.
+const namePart = (caption: string) => (text: string) =>
   captionedLine(caption, '', text);
 
 const padded = (number: number, width: number) =>
@@ -24,32 +34,34 @@ const padded = (number: number, width: number) =>
 export const isoDate = ({ year, month, day }: PartialDate) =>
   `${year === undefined ? '-' : padded(year, 4)}-${padded(month, 2)}-${padded(day, 2)}`;
 
-// The captions stay the same in every language: they are stored in people's
-// cards, where a line that is already there must be recognized later.
 const WRITERS: {
-  [Field in keyof NoteValues]: (value: NoteValues[Field]) => string;
+  [Field in keyof NoteValues]: (
+    value: NoteValues[Field],
+    captions: Captions,
+  ) => string;
 } = {
-  name: captioned('Other name'),
-  namePrefix: captioned('Name prefix'),
-  givenName: captioned('Given name'),
-  middleName: captioned('Middle name'),
-  familyName: captioned('Family name'),
-  nameSuffix: captioned('Name suffix'),
-  previousFamilyName: captioned('Previous family name'),
-  nickname: captioned('Nickname'),
-  phoneticGivenName: captioned('Phonetic given name'),
-  phoneticMiddleName: captioned('Phonetic middle name'),
-  phoneticFamilyName: captioned('Phonetic family name'),
-  company: captioned('Company'),
-  phoneticCompany: captioned('Phonetic company'),
-  department: captioned('Department'),
-  jobTitle: captioned('Job title'),
+  name: captioned('otherName'),
+  namePrefix: namePart('Name prefix'),
+  givenName: namePart('Given name'),
+  middleName: namePart('Middle name'),
+  familyName: namePart('Family name'),
+  nameSuffix: namePart('Name suffix'),
+  previousFamilyName: captioned('previousFamilyName'),
+  nickname: captioned('nickname'),
+  phoneticGivenName: captioned('phoneticGivenName'),
+  phoneticMiddleName: captioned('phoneticMiddleName'),
+  phoneticFamilyName: captioned('phoneticFamilyName'),
+  company: captioned('company'),
+  phoneticCompany: captioned('phoneticCompany'),
+  department: captioned('department'),
+  jobTitle: captioned('jobTitle'),
   note: text => text,
-  isCompany: () => 'Kind: company',
-  birthday: date => captionedLine('Birthday', '', isoDate(date)),
-  calendarBirthday: date =>
+  isCompany: (_, captions) => captions('isCompany'),
+  birthday: (date, captions) =>
+    captionedLine(captions('birthday'), '', isoDate(date)),
+  calendarBirthday: (date, captions) =>
     captionedLine(
-      'Birthday',
+      captions('birthday'),
       date.calendar,
       listed([
         isoDate(date),
@@ -57,21 +69,30 @@ const WRITERS: {
         date.era !== undefined && `era ${date.era}`,
       ]),
     ),
-  phones: ({ label, number }) => captionedLine('Phone', label, number),
-  emails: ({ label, address }) => captionedLine('Email', label, address),
-  addresses: address =>
+  phones: ({ label, number }, captions) =>
+    captionedLine(captions('phones'), label, number),
+  emails: ({ label, address }, captions) =>
+    captionedLine(captions('emails'), label, address),
+  addresses: (address, captions) =>
     captionedLine(
-      'Address',
+      captions('addresses'),
       address.label,
       listed([addressText(address), address.countryCode]),
     ),
-  urls: ({ label, url }) => captionedLine('Website', label, url),
-  dates: ({ label, date }) => captionedLine('Date', label, isoDate(date)),
-  relations: ({ label, name }) => captionedLine('Relation', label, name),
-  messaging: ({ label, service, username }) =>
-    captionedLine(service || 'Messaging', label, username),
-  socialProfiles: ({ label, service, username, url, userId }) =>
-    captionedLine(service || 'Profile', label, listed([username, url, userId])),
+  urls: ({ label, url }, captions) =>
+    captionedLine(captions('urls'), label, url),
+  dates: ({ label, date }, captions) =>
+    captionedLine(captions('dates'), label, isoDate(date)),
+  relations: ({ label, name }, captions) =>
+    captionedLine(captions('relations'), label, name),
+  messaging: ({ label, service, username }, captions) =>
+    captionedLine(service || captions('messaging'), label, username),
+  socialProfiles: ({ label, service, username, url, userId }, captions) =>
+    captionedLine(
+      service || captions('socialProfiles'),
+      label,
+      listed([username, url, userId]),
+    ),
   extras: ({ name, value }) => captionedLine(name, '', value),
 };
 
@@ -92,13 +113,21 @@ export const addressText = (address: Card['addresses'][number]) =>
 export const noteLine = <Field extends keyof NoteValues>(
   field: Field,
   value: NoteValues[Field],
-): string => WRITERS[field](value);
+  captions = standardCaptions,
+): string => WRITERS[field](value, captions);
 
-/** The card with those lines at the end of its note that it does not hold yet. */
+const comparable = (text: string) =>
+  `${text.split('\n').map(withStandardCaption).join('\n')}\n`;
+
+/** The card with those lines at the end of its note that it does not hold yet, in any language. */
 export function withNoteLines(card: Card, lines: readonly string[]): Card {
+  if (lines.length === 0) return card;
   let { note } = card;
+  let held = `\n${note === undefined ? '' : comparable(note)}`;
   for (const added of lines) {
-    if (added === '' || `\n${note ?? ''}\n`.includes(`\n${added}\n`)) continue;
+    const said = comparable(added);
+    if (added === '' || held.includes(`\n${said}`)) continue;
+    held += said;
     note = note === undefined ? added : `${note}\n${added}`;
   }
   return note === card.note ? card : { ...card, note };

@@ -6,6 +6,7 @@ import {
   type CardField,
 } from '../contact/card';
 import { personName } from '../contact/names';
+import type { Captions } from '../contact/noteCaptions';
 import { noteLine, withNoteLines, type NoteValues } from '../contact/noteLines';
 import type { Card, Photo } from '../contact/types';
 import { mergeList } from './mergeLists';
@@ -36,7 +37,7 @@ const OTHER_TEXT_FIELDS = TEXT_FIELDS.filter(
   field => field !== 'note' && !NAME_FIELDS.some(name => name === field),
 );
 
-function createDraft(cards: readonly Card[]) {
+function createDraft(cards: readonly Card[], captions?: Captions) {
   const card = makeCard();
   const sources: Merge['sources'] = {};
   const losers: NotedValue[] = [];
@@ -56,7 +57,7 @@ function createDraft(cards: readonly Card[]) {
       field: Field,
       value: NoteValues[Field],
     ) {
-      losers.push({ source, field, line: noteLine(field, value) });
+      losers.push({ source, field, line: noteLine(field, value, captions) });
     },
   };
 }
@@ -109,8 +110,12 @@ export const photoKey = (photo?: Photo) =>
   photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
 
 /** One card with every value of these. What has no field left goes into the note. */
-export function mergeCards(primary: Card, others: readonly Card[]): Merge {
-  const draft = createDraft([primary, ...others]);
+export function mergeCards(
+  primary: Card,
+  others: readonly Card[],
+  captions?: Captions,
+): Merge {
+  const draft = createDraft([primary, ...others], captions);
   const { cards, card, sources, losers, take, lose } = draft;
   cards.forEach(({ note }, source) => note && lose(source, 'note', note));
   take('note');

@@ -1,4 +1,5 @@
 import type { Step } from '../batches/plan';
+import type { Captions } from '../contact/noteCaptions';
 import { refKeys, refName, type PersonRef } from '../contact/personRef';
 import type { Card, Contact, ContactRecord, Container } from '../contact/types';
 import { canBePrimary, choosePrimary, holdsWholeCards } from './choosePrimary';
@@ -75,6 +76,7 @@ export function planMerge(
   contacts: readonly Contact[],
   { containers, notesAvailable }: MergeSetting,
   primary = choosePrimary(contacts, containers) ?? fullestName(contacts),
+  captions?: Captions,
 ): MergePlan | undefined {
   const others = contacts.flatMap(one => (one === primary ? [] : one.records));
   const incoming = others.filter(isWritable);
@@ -85,7 +87,7 @@ export function planMerge(
   const own = record ? [record] : primary.records.filter(isWritable);
   const sources = own.concat(incoming);
   const [first, ...rest] = sources.map(source => source.card);
-  const merge = mergeCards(first, rest);
+  const merge = mergeCards(first, rest, captions);
   const card = notesAvailable ? merge.card : { ...merge.card, note: undefined };
   const keptForNote = notesAvailable
     ? []

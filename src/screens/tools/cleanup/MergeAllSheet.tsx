@@ -94,7 +94,7 @@ function DoubtfulSets({ findings, onClose }: PartProps) {
 
   async function mergeEverySet() {
     onClose();
-    const merges = await planEveryMerge(findings);
+    const merges = await planEveryMerge(findings, format.caption);
     const count = merges.length;
     if (count === 0) return toast({ message: t('mergeAll.nonePossible') });
     const largest = merges.reduce(

@@ -19,6 +19,7 @@ import {
 } from '../../../domain/merging/planMerge';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBook, useCore } from '../../../hooks/useCore';
+import { useFormats } from '../../../hooks/useLocale';
 import { useReview } from '../../../hooks/useReview';
 import { useSelection } from '../../../hooks/useSelection';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -37,6 +38,7 @@ interface SetPreviewProps {
 
 function SetPreview({ item, place, review }: SetPreviewProps) {
   const { t } = useTranslation();
+  const { caption } = useFormats();
   const book = useBook(state => state);
   const leftOut = useSelection();
   const [chosenId, setChosenId] = useState<string>();
@@ -47,8 +49,11 @@ function SetPreview({ item, place, review }: SetPreviewProps) {
     if (included.length < 2) return { isTooFew: true };
     const possible = possiblePrimaries(included, book.containers);
     const chosen = possible.find(({ id }) => id === chosenId);
-    return { primaries: possible, plan: planMerge(included, book, chosen) };
-  }, [book, chosenId, item, leftOut.keys]);
+    return {
+      primaries: possible,
+      plan: planMerge(included, book, chosen, caption),
+    };
+  }, [book, caption, chosenId, item, leftOut.keys]);
 
   return (
     <Screen

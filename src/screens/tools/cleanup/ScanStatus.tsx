@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAgo } from '../../../hooks/useBackups';
 import { useBook, useSetting } from '../../../hooks/useCore';
 import { useAttempt } from '../../../hooks/useFeedback';
+import { useFormats } from '../../../hooks/useLocale';
 import type { Progress } from '../../../services/pacing';
 import type { Findings } from '../../../store/cleanupState';
 import { GUTTER, space } from '../../../theme';
@@ -30,6 +31,7 @@ interface ScanStatusProps {
 /** The scan's progress, then what it found and "Merge all". */
 export function ScanStatus({ findings, progress }: ScanStatusProps) {
   const { t } = useTranslation();
+  const format = useFormats();
   const attempt = useAttempt();
   const when = useAgo(useSetting('lastScanAt'));
   const isLimited = useBook(book => book.access === 'limited');
@@ -45,7 +47,7 @@ export function ScanStatus({ findings, progress }: ScanStatusProps) {
 
   async function offerToMerge(found: Findings) {
     setPlanning(true);
-    const merges = await attempt(() => planClearMerges(found));
+    const merges = await attempt(() => planClearMerges(found, format.caption));
     setPlanning(false);
     setOffer(merges && { findings: found, merges });
   }
