@@ -234,3 +234,21 @@ test('where the phone names no default account, it is the first that syncs', asy
     (await book.listContainers()).filter(each => each.isDefault),
   ).toMatchObject([{ id: controls.accounts.cloud }]);
 });
+
+// The provider deletes that row with the star, and a delete that meets no row fails the batch.
+test('a star is taken off only after the row of the Starred group', async () => {
+  const card = makeCard({ givenName: 'Ana' });
+  const containerId = controls.accounts.cloud;
+  const starred = { systemStarred: true, systemGroups: ['2'] };
+  const [record] = await book.readRecords(
+    await book.apply([{ type: 'create', containerId, card, ...starred }]),
+  );
+  const apply = jest.spyOn(port, 'apply');
+  await book.apply([
+    { type: 'update', record, card, systemStarred: false, systemGroups: [] },
+  ]);
+  expect(apply.mock.lastCall[0].slice(1)).toMatchObject([
+    { action: 'delete', table: 'data' },
+    { values: { starred: '0' } },
+  ]);
+});

@@ -57,14 +57,6 @@ function operationsOf(write: Write): AndroidOperation[] {
   const operations: AndroidOperation[] = [
     { action: 'assert', table: 'raw_contacts', id, values: { version } },
   ];
-  if (write.systemStarred === !write.current.starred) {
-    operations.push({
-      action: 'update',
-      table: 'raw_contacts',
-      id,
-      values: { starred },
-    });
-  }
   for (const row of rows) {
     const values = updated.get(row);
     if (values)
@@ -77,10 +69,17 @@ function operationsOf(write: Write): AndroidOperation[] {
       operations.push({ action: 'delete', table: 'data', id: row._id });
     }
   }
-  return [
-    ...operations,
-    ...insertRows([...inserted, ...joined], write.photo, id),
-  ];
+  operations.push(...insertRows([...inserted, ...joined], write.photo, id));
+  // Last, since taking a star off also deletes the row of the account's Starred group.
+  if (write.systemStarred === !write.current.starred) {
+    operations.push({
+      action: 'update',
+      table: 'raw_contacts',
+      id,
+      values: { starred },
+    });
+  }
+  return operations;
 }
 
 /**
