@@ -27,32 +27,18 @@ async function openBackups(phone: PhoneDriver) {
 const cards = ({ page }: PhoneDriver, kind: string) =>
   page.getByRole('button', { name: `${kind} backup` });
 
-const shown = ({ page }: PhoneDriver, text: string) =>
-  page.getByText(text).filter({ visible: true }).last();
-
 const backupFiles = (phone: PhoneDriver) =>
   phone.run(({ phone }) => phone.files.list('/documents/backups'));
 
 const recordIds = async (phone: PhoneDriver) =>
   (await phone.contacts()).map(contact => contact.records[0].id);
 
-const editInSystemApp = async (phone: PhoneDriver) =>
-  phone.run(
-    ({ phone }, [id]) =>
-      phone.contacts.edit(id, card => ({ ...card, company: 'Acme' })),
-    await recordIds(phone),
-  );
-
 test('acceptance 5: backup and export', async ({ phone, page }) => {
   await phone.open({ contacts, hidePanel: false });
   await openBackups(phone);
   await phone.tap('Back up now');
-  await expect(
-    shown(phone, '10 contacts backed up and verified'),
-  ).toBeVisible();
-  expect(
-    await phone.run(({ phone }) => phone.system.getState().haptics),
-  ).toContain('success');
+  await phone.see('10 contacts backed up and verified');
+  expect(await phone.haptics()).toContain('success');
   await phone.tap('Manual backup');
   await phone.tap('Export', await phone.dialog());
   await phone.tap('Mail');
@@ -72,9 +58,9 @@ test('acceptance 11: save every change', async ({ phone, page }) => {
   await openBackups(phone);
   await page.getByRole('switch', { name: 'Save every change' }).click();
   await expect(cards(phone, 'Automatic')).toHaveCount(1);
-  await expect(shown(phone, 'Last checked just now')).toBeVisible();
+  await phone.see('Last checked just now');
 
-  await editInSystemApp(phone);
+  await phone.editOutside('Ana Ruiz', { company: 'Acme' });
   await phone.restart();
   await openBackups(phone);
   await expect(cards(phone, 'Automatic')).toHaveCount(2);
@@ -89,7 +75,7 @@ test('background refresh has saved a change by the time it ends', async ({
   await refresh();
   await refresh();
   expect(await backupFiles(phone)).toHaveLength(1);
-  await editInSystemApp(phone);
+  await phone.editOutside('Ana Ruiz', { company: 'Acme' });
   await refresh();
   expect(await backupFiles(phone)).toHaveLength(2);
 });
@@ -101,10 +87,10 @@ test('the first backup is offered once, after access is granted', async ({
   await phone.open({ contacts, access: 'undetermined' });
   await phone.tap('Continue');
   await phone.tap('Back up now', await phone.dialog());
-  await expect(shown(phone, '10 contacts backed up')).toBeVisible();
+  await phone.see('10 contacts backed up');
   await phone.restart();
   await phone.tab('Tools');
-  await expect(shown(phone, 'Nothing has changed since')).toBeVisible();
+  await phone.see('Nothing has changed since');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -127,7 +113,7 @@ test('a cancelled backup leaves no file', async ({ phone }) => {
     .toBeTruthy();
   await phone.tap('Cancel');
   await phone.returnToApp();
-  await expect(shown(phone, 'Backup cancelled')).toBeVisible();
+  await phone.see('Backup cancelled');
   expect(await backupFiles(phone)).toEqual([]);
 });
 
@@ -135,11 +121,11 @@ test('low space warns, and a full disk says so', async ({ phone }) => {
   await phone.open({ contacts });
   await phone.run(({ phone }) => phone.files.setFreeBytes(49e6));
   await phone.tab('Tools');
-  await expect(shown(phone, 'Only 49 MB is free')).toBeVisible();
+  await phone.see('Only 49 MB is free');
   await phone.run(({ phone }) => phone.files.setFreeBytes(200));
   await phone.tap('Back up now');
-  await expect(shown(phone, 'This phone is out of space')).toBeVisible();
-  await expect(shown(phone, 'No backup yet')).toBeVisible();
+  await phone.see('This phone is out of space');
+  await phone.see('No backup yet');
 });
 
 test('the last backup that had vanished contacts is offered', async ({
@@ -153,16 +139,16 @@ test('the last backup that had vanished contacts is offered', async ({
     await recordIds(phone),
   );
   await expect(cards(phone, 'Automatic')).toHaveCount(2);
-  await expect(shown(phone, '6 contacts have disappeared')).toBeVisible();
+  await phone.see('6 contacts have disappeared');
   await phone.tap('See who is missing');
-  await expect(shown(phone, 'Edda Voss')).toBeVisible();
+  await phone.see('Edda Voss');
   await phone.tap('Bring back 6 contacts');
   await phone.tap('Restore 6 contacts');
-  await expect(shown(phone, 'Nobody has been deleted since')).toBeVisible();
+  await phone.see('Nobody has been deleted since');
   expect(await phone.names()).toEqual(NAMES);
   await phone.tap('Back');
-  await expect(shown(phone, 'Save every change')).toBeVisible();
-  await expect(shown(phone, 'have disappeared')).toHaveCount(0);
+  await phone.see('Save every change');
+  await expect(phone.shown('have disappeared')).toHaveCount(0);
 });
 
 test('a backup is searched, shows a change, and is deleted', async ({
@@ -173,8 +159,8 @@ test('a backup is searched, shows a change, and is deleted', async ({
   await openBackups(phone);
   await phone.tap('Back up now');
   await expect(cards(phone, 'Manual')).toHaveCount(1);
-  await editInSystemApp(phone);
-  await expect(shown(phone, '1 contact has changed since')).toBeVisible();
+  await phone.editOutside('Ana Ruiz', { company: 'Acme' });
+  await phone.see('1 contact has changed since');
 
   await phone.tap('Manual backup');
   await phone.tap('Open', await phone.dialog());
@@ -192,6 +178,6 @@ test('a backup is searched, shows a change, and is deleted', async ({
     'Delete',
     page.getByRole('dialog', { name: 'Delete this backup?' }),
   );
-  await expect(shown(phone, 'No backup yet')).toBeVisible();
+  await phone.see('No backup yet');
   expect(await backupFiles(phone)).toEqual([]);
 });

@@ -26,8 +26,6 @@ async function openCleanup(phone: PhoneDriver, contacts: SeedContact[]) {
   await phone.tap('Cleanup');
 }
 
-const sees = ({ page }: PhoneDriver, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 const confirm = async (phone: PhoneDriver, label: string) =>
   phone.tap(label, await phone.dialog());
 const backupKinds = (phone: PhoneDriver) =>
@@ -39,9 +37,9 @@ test('acceptance 2: merge by phone', async ({ phone }) => {
   await openCleanup(phone, ANAS);
   await phone.tap('1 Same phone');
   await phone.tap('Ana Ruiz');
-  await sees(phone, 'From card 1 · iCloud');
+  await phone.see('From card 1 · iCloud');
   await phone.tap('Merge');
-  await sees(phone, 'Nothing to tidy here');
+  await phone.see('Nothing to tidy here');
   expect(await phone.contacts()).toMatchObject([
     { givenName: 'Ana', phones: [{ number: '+34 600 111 222' }] },
   ]);
@@ -52,17 +50,17 @@ test('acceptance 3: merge all, then undo', async ({ phone, page }) => {
   await openCleanup(phone, THREE_SETS);
   const before = await phone.names();
   await phone.tap('Merge all');
-  await sees(phone, '6 contacts become 3');
+  await phone.see('6 contacts become 3');
   await expect(page.getByText('Merge every set')).toHaveCount(0);
   await confirm(phone, 'Merge 3 sets');
-  await sees(phone, '3 sets merged');
+  await phone.see('3 sets merged');
   await phone.tap('Scan again');
-  await sees(phone, 'Your contacts are all tidy');
+  await phone.see('Your contacts are all tidy');
   await expect(page.getByRole('button', { name: /^0 / })).toHaveCount(6);
   expect(await phone.names()).toEqual(['Ana Ruiz', 'John Smith', 'Tom Berg']);
 
   await phone.tap('Undo');
-  await sees(phone, '3 sets of possible duplicates');
+  await phone.see('3 sets of possible duplicates');
   expect(await phone.names()).toEqual(before);
 });
 
@@ -80,23 +78,23 @@ test('acceptance 4: remove contacts without phone or email', async ({
     page.getByRole('checkbox', { name: 'Door Code Note: 4711' }),
   ).not.toBeChecked();
   await phone.tap('Delete selected');
-  await sees(phone, 'Delete 1 contact?');
+  await phone.see('Delete 1 contact?');
   await confirm(phone, 'Delete');
-  await sees(phone, '0 selected');
+  await phone.see('0 selected');
   expect(await phone.names()).toEqual(['Ana Ruiz', 'Door Code']);
 });
 
 test('doubtful sets merge only under the second button', async ({ phone }) => {
   await openCleanup(phone, [...ANAS, ...ROMANS]);
   await phone.tap('Merge all');
-  await sees(phone, 'Mark Roman · Mary Roman');
+  await phone.see('Mark Roman · Mary Roman');
   await confirm(phone, 'Merge 1 clear set');
-  await sees(phone, '1 set of possible duplicates');
+  await phone.see('1 set of possible duplicates');
   expect(await phone.names()).toEqual(['Ana Ruiz', 'Mark Roman', 'Mary Roman']);
 
   await phone.tap('Merge all');
   await confirm(phone, 'Merge every set');
-  await sees(phone, 'This can join different people');
+  await phone.see('This can join different people');
   await phone.tap('Merge 1 set');
   await expect.poll(phone.names).toEqual(['Ana Ruiz', 'Mark Roman']);
 });
@@ -113,11 +111,11 @@ test('a review goes from set to set behind one backup', async ({
   await phone.tap('Ana Ruiz');
   await phone.tap('Leave out card 3');
   await phone.tap('Merge');
-  await sees(phone, 'Set 2 of 2');
+  await phone.see('Set 2 of 2');
   await page.getByRole('radio', { name: /^Jon Smith/ }).click();
-  await sees(phone, 'Other name: John Smith');
+  await phone.see('Other name: John Smith');
   await phone.tap('Merge');
-  await sees(phone, '1 set. Tap it');
+  await phone.see('1 set. Tap it');
   expect(await phone.names()).toEqual([
     'Ana',
     'Ana Ruiz',
@@ -137,7 +135,7 @@ test('different people are remembered until that is reversed in Settings', async
   await expect(page.getByTestId('mark')).toHaveText(['k', 'y', '555 010 0999']);
   await phone.tap('Mark Roman');
   await phone.tap('Different people');
-  await sees(phone, 'Nothing to tidy here');
+  await phone.see('Nothing to tidy here');
 
   await phone.restart();
   await phone.tab('Tools');
@@ -146,7 +144,7 @@ test('different people are remembered until that is reversed in Settings', async
   await phone.tap('Settings');
   await phone.tap('Different people');
   await phone.tap('Stop keeping apart: Mark Roman · Mary Roman');
-  await sees(phone, 'Nobody is kept apart yet');
+  await phone.see('Nobody is kept apart yet');
   await phone.tap('Back');
   await phone.tap('Back');
   await expect(tile).toHaveAccessibleName(/^1/);
@@ -160,9 +158,9 @@ test('a failed write says how far it got, and offers to restore', async ({
   await phone.run(({ phone }) => phone.contacts.failWrite(2));
   await phone.tap('Merge all');
   await confirm(phone, 'Merge 3 sets');
-  await sees(phone, '0 of 3 done');
+  await phone.see('0 of 3 done');
   expect(await phone.names()).toHaveLength(6);
   await phone.tap('Restore');
-  await sees(phone, 'Change undone');
+  await phone.see('Change undone');
   expect(await phone.contacts()).toEqual(before);
 });

@@ -17,7 +17,7 @@ async function withUpload(phone: PhoneDriver) {
   await phone.tap('Back up now');
   await phone.tap('Upload to cloud', await cloud.openSheet());
   await cloud.signIn();
-  await expect(cloud.shown('On this phone and in the cloud')).toBeVisible();
+  await phone.see('On this phone and in the cloud');
   return cloud;
 }
 
@@ -25,9 +25,9 @@ test('acceptance 6: cloud restore paywall', async ({ phone, secondPhone }) => {
   const email = freshAddress();
   const iphone = await withUpload(phone);
   await phone.tap('Restore from cloud');
-  await expect(iphone.shown('$9.99 a year')).toBeVisible();
+  await phone.see('$9.99 a year');
   await phone.tap('Subscribe');
-  await expect(iphone.shown('Also on this phone')).toBeVisible();
+  await phone.see('Also on this phone');
 
   await phone.restart();
   await phone.tab('Tools');
@@ -35,7 +35,7 @@ test('acceptance 6: cloud restore paywall', async ({ phone, secondPhone }) => {
   await phone.tap('Add an email address');
   await iphone.askForCode(email);
   await iphone.enterMailedCode(email);
-  await expect(iphone.shown('Email address added')).toBeVisible();
+  await phone.see('Email address added');
 
   const android = await open(secondPhone, {
     platform: 'android',
@@ -70,24 +70,24 @@ test('the e-mail code explains each mistake beside its field', async ({
     email,
   );
   await phone.tap('Send a new code');
-  await cloud.see('signIn.resent');
+  await phone.see(phone.t('signIn.resent'));
   await (await cloud.field('signIn.code')).fill(first.code!);
   await expect(error).toContainText('That is not the code we sent');
   await cloud.enterMailedCode(email);
-  await expect(cloud.shown('$9.99 a year')).toBeVisible();
+  await phone.see('$9.99 a year');
 });
 
 test('the Paywall explains each answer of the store', async ({ phone }) => {
   const cloud = await withUpload(phone);
   await cloud.set({ storeAnswer: 'unreachable' });
   await phone.tap('Restore from cloud');
-  await cloud.see('problems.storeUnreachable');
+  await phone.see(phone.t('problems.storeUnreachable'));
   await cloud.set({ storeAnswer: 'cancelled' });
   await phone.tap('Try again');
   for (const storeAnswer of ['cancelled', 'refused', 'pending']) {
     await cloud.set({ storeAnswer });
     await phone.tap('Subscribe');
-    await cloud.see(`paywall.outcomes.${storeAnswer}`);
+    await phone.see(phone.t(`paywall.outcomes.${storeAnswer}`));
   }
   await phone.tap('Manage Subscription');
   await phone.page.getByRole('link', { name: 'Terms of Use' }).click();
@@ -99,14 +99,14 @@ test('the Paywall explains each answer of the store', async ({ phone }) => {
     ]);
 
   await phone.run(({ phone }) => phone.cloud.store.approvePending());
-  await expect(cloud.shown('Also on this phone')).toBeVisible();
+  await phone.see('Also on this phone');
 });
 
 test('a restore carries on after a 401 and a 403', async ({ phone }) => {
   const cloud = await withUpload(phone);
   await phone.tap('Restore from cloud');
   await phone.tap('Subscribe');
-  await cloud.see('cloud.alsoHere');
+  await phone.see(phone.t('cloud.alsoHere'));
   const sheet = await cloud.openSheet();
   // The app must learn of both from the download, not from a call still under way.
   await expect
@@ -116,12 +116,12 @@ test('a restore carries on after a 401 and a 403', async ({ phone }) => {
   await cloud.setSwitches({ fault: '401' });
 
   await phone.tap('Restore', sheet);
-  await cloud.see('signIn.apple');
+  await phone.see(phone.t('signIn.apple'));
   await cloud.setSwitches({});
   await cloud.signIn();
-  await expect(cloud.shown('Subscription ended')).toBeVisible();
+  await phone.see('Subscription ended');
   await phone.tap('Subscribe');
-  await expect(cloud.shown('Nobody is missing from this phone')).toBeVisible();
+  await phone.see('Nobody is missing from this phone');
 });
 
 test('offline, uploads wait and the cloud says so; locked backups can be deleted', async ({
@@ -134,14 +134,14 @@ test('offline, uploads wait and the cloud says so; locked backups can be deleted
     'Upload to cloud',
     await cloud.openSheet('backups.states.local'),
   );
-  await expect(cloud.shown('upload waiting')).toBeVisible();
+  await phone.see('upload waiting');
   await phone.tap('Restore from cloud');
   await expect(
     phone.page.getByRole('heading', { name: 'You’re offline' }),
   ).toBeVisible();
 
   await phone.setSystem({ online: true });
-  await cloud.see('paywall.title');
+  await phone.see(phone.t('paywall.title'));
   await phone.tap('Back');
   const locked = phone.page.getByRole('button', { name: 'Locked' });
   await expect(locked).toHaveCount(2);
@@ -151,7 +151,7 @@ test('offline, uploads wait and the cloud says so; locked backups can be deleted
 });
 
 test('the list loads further pages as it scrolls', async ({ phone }) => {
-  const cloud = await withUpload(phone);
+  await withUpload(phone);
   await phone.run(async ({ app: { core } }) => {
     const api = core.cloud.api.as((await core.cloud.session.read())!.token);
     const [backup] = core.backups.catalog.getState();
@@ -163,10 +163,10 @@ test('the list loads further pages as it scrolls', async ({ phone }) => {
   });
   await phone.tap('Restore from cloud');
   await phone.tap('Subscribe');
-  await cloud.shown('Also on this phone').hover();
+  await phone.shown('Also on this phone').hover();
   await expect(async () => {
     await phone.page.mouse.wheel(0, 3000);
-    await expect(cloud.shown('January 1, 2020')).toBeVisible({ timeout: 500 });
+    await expect(phone.shown('January 1, 2020')).toBeVisible({ timeout: 500 });
   }).toPass();
 });
 
@@ -188,7 +188,7 @@ test('a delete that met a 401 does not fall on another account', async ({
   await phone.tap('Settings');
   await cloud.setSwitches({ fault: '401' });
   await deleteAccount();
-  await cloud.see('signIn.apple');
+  await phone.see(phone.t('signIn.apple'));
   await cloud.setSwitches({});
   await cloud.set({ login: `other than ${first}` });
   await cloud.signIn();
@@ -198,6 +198,6 @@ test('a delete that met a 401 does not fall on another account', async ({
   ).toBeEnabled();
   expect([first, undefined]).not.toContain(await uid());
   await deleteAccount();
-  await expect(cloud.shown('Account deleted')).toBeVisible();
+  await phone.see('Account deleted');
   expect(await uid()).toBeUndefined();
 });

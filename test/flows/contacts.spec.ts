@@ -1,27 +1,13 @@
-import { addDays } from 'date-fns';
 import { expect, test } from '../support/fixtures';
-import { person } from '../support/people';
+import { birthdayIn, person } from '../support/people';
+import { textsFromTop } from '../support/textsFromTop';
 
 const rowsOf = ({ page }) => page.getByTestId('contact');
 
-/** Rows are recycled, so their order on the screen is not that of the document. */
 const expectListed = (phone, names: string[]) =>
   expect
-    .poll(() =>
-      rowsOf(phone).evaluateAll(rows =>
-        rows
-          .sort(
-            (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-          )
-          .map(row => row.textContent),
-      ),
-    )
+    .poll(() => textsFromTop(rowsOf(phone)))
     .toEqual(names.map(name => expect.stringContaining(name)));
-
-function birthdayIn(days: number) {
-  const date = addDays(new Date(), days);
-  return { month: date.getMonth() + 1, day: date.getDate() };
-}
 
 const showBirthdays = ({ page }) =>
   page.getByRole('checkbox', { name: 'Upcoming birthday' }).click();

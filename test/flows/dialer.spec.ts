@@ -81,12 +81,21 @@ test('a pasted number goes into a new contact', async ({ phone, page }) => {
   );
 });
 
-test('in Hebrew the keys show its letters and still run left to right', async ({
+test('in Hebrew and Arabic the keys show their letters and still run left to right', async ({
   phone,
+  page,
 }) => {
-  await openDialer(phone, { settings: { language: 'he' } });
-  await expect(keyOf(phone, '2')).toContainText('דהו');
+  await openDialer(phone);
   const left = async (sign: string) =>
     (await keyOf(phone, sign).boundingBox()).x;
-  expect(await left('1')).toBeLessThan(await left('3'));
+  for (const [tag, letters] of [
+    ['he', 'דהו'],
+    ['ar-EG', 'ب'],
+  ]) {
+    await phone.setSystem({ languageTags: [tag] });
+    await phone.returnToApp();
+    await expect(keyOf(phone, '2')).toContainText(letters);
+    await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+    expect(await left('1')).toBeLessThan(await left('3'));
+  }
 });

@@ -1,6 +1,6 @@
-import { addDays } from 'date-fns';
 import { expect, test } from '../support/fixtures';
-import { person } from '../support/people';
+import { birthdayIn, person } from '../support/people';
+import { textsFromTop } from '../support/textsFromTop';
 import { touchScreen } from '../support/touch';
 
 const ana = person('Ana Ruiz', {
@@ -18,18 +18,8 @@ const friends = count =>
 const cards = page => page.getByTestId('favorite');
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** The names from top to bottom, as the eye sees them. */
-const shownOrder = page =>
-  cards(page).evaluateAll(all =>
-    all
-      .sort(
-        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-      )
-      .map(card => /Friend \d+/.exec(card.innerText)[0]),
-  );
-
-const haptics = phone =>
-  phone.run(({ phone }) => phone.system.getState().haptics);
+const shownOrder = async page =>
+  (await textsFromTop(cards(page))).map(text => /Friend \d+/.exec(text)[0]);
 
 /** Holds a card until it lifts. A list that has only just appeared is not measured yet. */
 async function lift(phone, target) {
@@ -37,9 +27,7 @@ async function lift(phone, target) {
   await expect(async () => {
     await finger.down(target);
     try {
-      await expect
-        .poll(() => haptics(phone), { timeout: 3000 })
-        .toContain('lift');
+      await expect.poll(phone.haptics, { timeout: 3000 }).toContain('lift');
     } catch (error) {
       await finger.up();
       throw error;
@@ -112,15 +100,9 @@ test('a chosen number is remembered, and falls back when it goes', async ({
 
   await phone.restart();
   await phone.tap('Call Ana Ruiz');
-  const [{ records }] = await phone.contacts();
-  await phone.run(
-    ({ phone }, id) =>
-      phone.contacts.edit(id, card => ({
-        ...card,
-        phones: card.phones.filter(({ label }) => label !== 'work'),
-      })),
-    records[0].id,
-  );
+  await phone.editOutside('Ana Ruiz', {
+    phones: phones.filter(({ label }) => label !== 'work'),
+  });
   await expect(cards(page)).toContainText(['555-0103']);
   await phone.tap('Call Ana Ruiz');
   await expect.poll(phone.links).toEqual(['tel:5550100,42', 'tel:5550103']);
@@ -139,7 +121,7 @@ test('a held card can be dragged, calls nobody, and keeps its place', async ({
   await expect
     .poll(() => phone.run(({ app }) => app.core.favorites.getState()[2].name))
     .toBe('friend 1');
-  expect(await haptics(phone)).toContain('tick');
+  expect(await phone.haptics()).toContain('tick');
   expect(await phone.links()).toEqual([]);
   await phone.restart();
   await expect.poll(() => shownOrder(page)).toEqual(expected);
@@ -221,13 +203,8 @@ test('only a birthday within a week shows on the card', async ({
   phone,
   page,
 }) => {
-  const born = (name, days) => {
-    const date = addDays(new Date(), days);
-    return person(name, {
-      star: days,
-      birthday: { month: date.getMonth() + 1, day: date.getDate() },
-    });
-  };
+  const born = (name, days) =>
+    person(name, { star: days, birthday: birthdayIn(days) });
   await phone.open({ contacts: [born('Ana', 7), born('Bob', 8)] });
   await expect(cards(page).getByText(/Birthday/)).toHaveText([
     'Birthday in 7 days',

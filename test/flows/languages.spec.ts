@@ -1,4 +1,3 @@
-import ar from '../../src/i18n/locales/ar.json';
 import he from '../../src/i18n/locales/he.json';
 import traditionalChinese from '../../src/i18n/locales/zh-Hant.json';
 import { expect, test } from '../support/fixtures';
@@ -35,14 +34,6 @@ test('acceptance 12: right-to-left layout', async ({ phone, page }) => {
     await leftOf(row.getByText('Ana Ruiz')),
   );
   await expect(row).toContainText('\u2066+34 600 111 222\u2069');
-});
-
-test('the keypad stays left to right in Arabic', async ({ phone, page }) => {
-  await phone.open({ contacts, system: { languageTags: ['ar-EG'] } });
-  await page.getByRole('tab', { name: ar.tabs.Dialer }).click();
-  const key = digit =>
-    page.getByRole('button').getByText(digit, { exact: true });
-  expect(await leftOf(key('1'))).toBeLessThan(await leftOf(key('3')));
 });
 
 test('a phone that keeps its direction offers a restart', async ({ phone }) => {

@@ -15,9 +15,6 @@ const contacts = [
 ];
 const NAMES = ['Ana Ruiz', 'Bob Stone', 'Cleo Marsh'];
 
-const expectText = ({ page }: PhoneDriver, text: string) =>
-  expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-
 async function importFile(
   phone: PhoneDriver,
   text: string,
@@ -32,7 +29,7 @@ async function backUp(phone: PhoneDriver) {
   await phone.tab('Tools');
   await phone.tap('Backups');
   await phone.tap('Back up now');
-  await expectText(phone, '3 contacts backed up');
+  await phone.see('3 contacts backed up');
 }
 
 async function onBackup(phone: PhoneDriver, action: string) {
@@ -54,9 +51,9 @@ test('a backup is restored on an empty phone of the other kind, once', async ({
 
   await secondPhone.open({ platform: 'android', contacts: [] });
   await importFile(secondPhone, text, name);
-  await expectText(secondPhone, 'Google (2) · Exchange (1)');
+  await secondPhone.see('Google (2) · Exchange (1)');
   await secondPhone.tap('Import 3 contacts');
-  await expectText(secondPhone, '3 contacts imported');
+  await secondPhone.see('3 contacts imported');
   expect(await secondPhone.names()).toEqual(NAMES);
   await expect.poll(() => cachedFiles(secondPhone)).toEqual([]);
 
@@ -70,7 +67,7 @@ test('a backup is restored on an empty phone of the other kind, once', async ({
   ).toBeVisible();
 
   await importFile(secondPhone, text, name);
-  await expectText(secondPhone, 'Nobody is missing');
+  await secondPhone.see('Nobody is missing');
   await secondPhone.tap('Done');
   expect(await secondPhone.names()).toEqual(NAMES);
 });
@@ -85,12 +82,12 @@ test('those who may be someone else are named, and added or skipped', async ({
     vcardOf('FN:Bob Stone', 'TEL;TYPE=CELL:699000000') +
       vcardOf('FN:Cleo Marsch'),
   );
-  await expectText(phone, 'Resembles Bob Stone The mobile numbers differ');
-  await expectText(phone, 'Import 2 contacts');
+  await phone.see('Resembles Bob Stone The mobile numbers differ');
+  await phone.see('Import 2 contacts');
   await phone.tap('Skip all');
   await page.getByRole('checkbox', { name: 'Bob Stone' }).click();
   await phone.tap('Import 1 contact');
-  await expectText(phone, '1 contact imported');
+  await phone.see('1 contact imported');
   expect(
     (await phone.contacts()).map(({ phones }) => phones[0].number),
   ).toEqual(['600111222', '600333444', '600555666', '699000000']);
@@ -103,15 +100,11 @@ test('Replace overwrites a changed contact, and Undo brings the change back', as
   await phone.open({ contacts });
   await backUp(phone);
   const ana = async () => (await phone.contacts())[0];
-  await phone.run(
-    ({ phone }, id) =>
-      phone.contacts.edit(id, card => ({ ...card, company: 'Acme' })),
-    (await ana()).id,
-  );
+  await phone.editOutside('Ana Ruiz', { company: 'Acme' });
   await onBackup(phone, 'Restore');
   await page.getByRole('switch', { name: 'Replace' }).click();
   await phone.tap('Replace 1 contact');
-  await expectText(phone, '1 contact replaced');
+  await phone.see('1 contact replaced');
   expect((await ana()).company).toBeUndefined();
   await phone.tap('Undo');
   await expect.poll(async () => (await ana()).company).toBe('Acme');
@@ -129,7 +122,7 @@ test('one contact is brought back from a backup, which stays', async ({
     await phone.tap(name);
     await phone.tap('Bring back this contact', await phone.dialog());
     await phone.tap('Restore 1 contact');
-    await expectText(phone, '1 contact restored');
+    await phone.see('1 contact restored');
   }
   expect(await phone.names()).toEqual(['Ana Ruiz', 'Cleo Marsh']);
 });
@@ -145,9 +138,9 @@ test('an account that refuses is named, and the default takes its contacts', asy
   await phone.returnToApp();
   await onBackup(phone, 'Restore');
   await phone.tap('Restore 3 contacts');
-  await expectText(phone, '0 of 3 done');
+  await phone.see('0 of 3 done');
   await phone.tap('Leave as is', await phone.dialog());
-  await expectText(phone, '“Directory” refused a contact');
+  await phone.see('“Directory” refused a contact');
   await phone.tap('Restore 3 contacts');
   await expect.poll(phone.names).toEqual(NAMES);
 });
@@ -157,15 +150,15 @@ test('a refused file names its cause, and a cut-off one offers its whole cards',
 }) => {
   await phone.open({ contacts: [] });
   await importFile(phone, 'Name,Phone\nAna,600111222\n', 'people.csv');
-  await expectText(phone, 'This is not a vCard file');
+  await phone.see('This is not a vCard file');
   await phone.willPick({ name: 'blank.vcf', text: '' });
   await phone.tap('Choose another file');
-  await expectText(phone, 'This file has no contacts');
+  await phone.see('This file has no contacts');
 
   const text = vcardOf('FN:Ana Ruiz') + vcardOf('FN:Bob Stone').slice(0, -14);
   await phone.willPick({ name: 'cut.vcf', text });
   await phone.tap('Choose another file');
-  await expectText(phone, 'This file is cut off');
+  await phone.see('This file is cut off');
   await phone.tap('Import 1 contact');
   await expect.poll(phone.names).toEqual(['Ana Ruiz']);
   await expect.poll(() => cachedFiles(phone)).toEqual([]);
@@ -185,7 +178,7 @@ test('a file opened from another app leads to Import, which fetches no photo', a
     vcardOf('FN:Dev Rao', `PHOTO;VALUE=uri:${photoUrl}`),
   );
   await phone.tap('1 Details to check');
-  await expectText(phone, 'The photo is only a link');
+  await phone.see('The photo is only a link');
   await phone.tap('Back');
   await phone.tap('Import 1 contact');
   await expect.poll(phone.names).toEqual([...NAMES, 'Dev Rao']);

@@ -40,11 +40,7 @@ test('Recent changes says first that a contact was edited since', async ({
   await phone.tap('Move 1 contact');
   await phone.tap('Move', await phone.dialog());
   await expect(page.getByText('1 contact moved')).toBeVisible();
-  await phone.run(
-    ({ phone }, id) =>
-      phone.contacts.edit(id, card => ({ ...card, company: 'Acme' })),
-    (await phone.contacts())[1].records[0].id,
-  );
+  await phone.editOutside('Ana Ruiz', { company: 'Acme' });
 
   await phone.restart();
   await phone.tab('Tools');

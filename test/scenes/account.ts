@@ -15,7 +15,7 @@ scene('account', async (phone, capture) => {
   await tap(t('account.signIn'));
   await capture('account-sign-in');
   await cloud.signInWithPlatform();
-  await cloud.see('addEmail.intro');
+  await phone.see(t('addEmail.intro'));
   await capture('account-add-email');
   await cloud.askForCode(email);
   await tap(t('signIn.verify'));
@@ -23,14 +23,14 @@ scene('account', async (phone, capture) => {
   await cloud.enterMailedCode(email);
 
   await tap(t('account.subscription'));
-  await cloud.shown(await t('addEmail.done')).waitFor({ state: 'hidden' });
+  await phone.shown(await t('addEmail.done')).waitFor({ state: 'hidden' });
   await capture('account-paywall');
   await cloud.set({ storeAnswer: 'pending' });
   await subscribe(phone);
-  await cloud.see('paywall.outcomes.pending');
+  await phone.see(t('paywall.outcomes.pending'));
   await capture('account-paywall-pending');
   await phone.run(({ phone }) => phone.cloud.store.approvePending());
-  await cloud.see('account.signOut');
+  await phone.see(t('account.signOut'));
   await capture('account-settings');
   await tap(t('account.subscription'));
   await capture('account-subscribed');
@@ -47,10 +47,10 @@ scene('cloud backups', async (phone, capture) => {
   await capture('cloud-sign-in-android');
   await cloud.signIn();
   await subscribe(phone);
-  await cloud.see('cloud.empty');
+  await phone.see(t('cloud.empty'));
   await capture('cloud-empty');
   await tap(t('cloud.backUpAndUpload'));
-  await cloud.see('upload.uploaded');
+  await phone.see(t('upload.uploaded'));
   const sheet = await cloud.openSheet();
   await capture('cloud-sheet');
   await cloud.set({ bytesPerSecond: 20_000 });
@@ -61,7 +61,7 @@ scene('cloud backups', async (phone, capture) => {
 
   await phone.run(({ phone }) => phone.cloud.store.lapse());
   await phone.returnToApp();
-  await cloud.see('cloud.lockedTitle');
+  await phone.see(t('cloud.lockedTitle'));
   await capture('cloud-locked');
   await phone.setSystem({ online: false });
   await capture('cloud-offline');

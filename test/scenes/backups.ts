@@ -39,6 +39,7 @@ scene('backups', async (phone, capture) => {
     settings: { firstBackupDue: true },
     system: { clockOffsetMs: -DAY, backgroundAllowed: false },
   });
+  await phone.dialog();
   await capture('backups-offer');
   await tap(t('common.later'));
   await phone.tab('Tools');
@@ -85,9 +86,11 @@ scene('one backup', async (phone, capture) => {
   });
   await phone.restart();
   await phone.tab('Tools');
+  await phone.see(t('backupStatus.seeVanished'));
   await capture('backup-vanished');
 
   await tap(t('backupStatus.seeVanished'));
+  await phone.see('Cleo Marsh');
   await capture('backup-deleted');
   await tap(t('backup.select'));
   await page.getByRole('checkbox', { name: 'Cleo Marsh' }).click();

@@ -14,11 +14,6 @@ const contacts = [
 scene('moving, deleting and undoing', async (phone, capture) => {
   const { t, tap, page } = phone;
   const inDialog = async (key: string) => tap(t(key), await phone.dialog());
-  const shows = async (key: string, values?: object) =>
-    page
-      .getByText(await t(key, values))
-      .last()
-      .waitFor();
   async function moveAll(
     from: string | Promise<string>,
     to: string,
@@ -54,26 +49,26 @@ scene('moving, deleting and undoing', async (phone, capture) => {
     );
   });
   await moveAll(t('accounts.thisPhone'), 'Exchange', 4);
-  await shows('batch.running.move');
+  await phone.see(t('batch.running.move'));
   await capture('batch-progress');
   await page.evaluate(() => dispatchEvent(new Event('resume')));
-  await shows('batch.exceptions.kept');
+  await phone.see(t('batch.exceptions.kept'));
   await capture('batch-kept');
   await inDialog('common.done');
 
   await phone.run(({ phone }) => phone.contacts.failWrite(3));
   await moveAll('Exchange', 'Google', 3, async () => {});
-  await shows('batch.restoreOffer');
+  await phone.see(t('batch.restoreOffer'));
   await capture('batch-stopped');
   await inDialog('batch.restore');
-  await shows('batch.undone');
+  await phone.see(t('batch.undone'));
 
   await phone.tab('Contacts');
   await page.getByText('Eli Navarro').click();
   await tap(t('deleteContact.action'));
   await capture('delete-confirm');
   await inDialog('common.delete');
-  await shows('batch.done.delete', { count: 1 });
+  await phone.see(t('batch.done.delete', { count: 1 }));
   await phone.restart();
   await phone.tab('Tools');
   await tap(t('tools.recentChanges'));

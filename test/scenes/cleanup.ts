@@ -25,6 +25,7 @@ scene('cleanup of the sample phone', async (phone, capture) => {
   const sheet = await phone.dialog();
   await capture('cleanup-merge-all');
   await tap(t('mergeAll.every'), sheet);
+  await phone.see(t('mergeAll.everyTitle'));
   await capture('cleanup-merge-every');
   await tap(t('common.cancel'));
   for (const list of ['phone', 'similarName', 'noName']) {
@@ -65,6 +66,7 @@ scene('merge preview', async (phone, capture) => {
   await tap(t('mergePreview.leaveOutCard', { number: 2 }));
   await capture('merge-preview-left-out');
   await tap(t('mergePreview.different'));
+  await phone.see(t('cleanup.sectionClean'));
   await capture('cleanup-section-clean');
   await tap(t('common.back'));
   await capture('cleanup-clean');
@@ -85,8 +87,10 @@ scene('cleanup without the whole address book', async (phone, capture) => {
     ],
   });
   await openCleanup(phone);
+  await phone.see(phone.t('cleanup.cleanSoFar'));
   await capture('cleanup-limited');
   await phone.run(({ phone }) => phone.contacts.cutNextRead());
   await phone.tap(phone.t('cleanup.scanAgain'));
+  await phone.see(phone.t('book.failed'));
   await capture('cleanup-failed');
 });

@@ -36,6 +36,6 @@ scene('contact detail and edit', async (phone, capture) => {
   await tap(t('edit.discard'));
 
   await phone.run(({ phone }) => phone.contacts.clear());
-  await page.getByText(await t('contact.gone')).waitFor();
+  await phone.see(t('contact.gone'));
   await capture('contact-gone');
 });

@@ -4,7 +4,6 @@ scene('contacts', async (phone, capture) => {
   const { page } = phone;
   await phone.open();
   await phone.tab('Contacts');
-  await phone.tab('Contacts');
   await capture('contacts');
 
   const row = page.getByTestId('contact').nth(2);
@@ -22,13 +21,13 @@ scene('contacts', async (phone, capture) => {
   await page.getByRole('searchbox').fill('mar');
   await capture('contacts-search');
   await page.getByRole('searchbox').fill('qqq');
+  await phone.see(phone.t('common.noResults'));
   await capture('contacts-no-results');
 });
 
 scene('contact filters', async (phone, capture) => {
   const { page, t, tap } = phone;
   await phone.open();
-  await phone.tab('Contacts');
   await phone.tab('Contacts');
   await tap(t('fields.company'));
   const companies = await phone.dialog();
@@ -54,11 +53,12 @@ scene('contacts that are missing', async (phone, capture) => {
   await capture('contacts-limited');
   await phone.run(({ phone }) => phone.contacts.cutNextRead());
   await phone.returnToApp();
+  await phone.see(phone.t('book.failed'));
   await capture('contacts-failed');
   await phone.run(async ({ phone }) => {
     await phone.contacts.setAccess('granted');
     await phone.contacts.clear();
   });
-  await phone.page.getByText(await phone.t('contacts.empty')).waitFor();
+  await phone.see(phone.t('contacts.empty'));
   await capture('contacts-empty');
 });

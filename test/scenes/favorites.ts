@@ -1,8 +1,5 @@
-import { addDays } from 'date-fns';
-import { person } from '../support/people';
+import { birthdayIn, person } from '../support/people';
 import { scene } from '../support/scene';
-
-const soon = addDays(new Date(), 3);
 
 scene('the sample phone’s people', async (phone, capture) => {
   await phone.open();
@@ -20,7 +17,7 @@ scene('favorites', async (phone, capture) => {
       person('Ana Ruiz', {
         star: 0,
         email: 'ana@mail.example',
-        birthday: { month: soon.getMonth() + 1, day: soon.getDate() },
+        birthday: birthdayIn(3),
         phones: [
           { label: 'mobile', number: '+34 600 111 222' },
           { label: 'home', number: '+34 910 555 010' },

@@ -36,9 +36,11 @@ scene('import', async (phone, capture) => {
   await phone.tab('Tools');
   await phone.willPick({ name: 'Addresses.csv', text: 'Name,Phone' });
   await tap(t('tools.import'));
+  await phone.see(t('restore.refused'));
   await capture('restore-refused');
   await phone.willPick({ name: 'Old phone.vcf', text });
   await tap(t('restore.anotherFile'));
+  await phone.see(t('restore.saveTo'));
   await capture('restore-preview');
   await tap(t('restore.saveTo'));
   await capture('restore-account');
@@ -64,5 +66,6 @@ scene('import of a group', async (phone, capture) => {
   await phone.tab('Groups');
   await phone.willPick({ name: 'Book club.vcf', text: text.slice(0, -20) });
   await phone.tap(phone.t('groups.import'));
+  await phone.see(phone.t('restore.saveTo'));
   await capture('restore-group');
 });

@@ -12,6 +12,7 @@ scene('tools and settings', async (phone, capture) => {
   const { t, tap } = phone;
   await phone.open();
   await phone.tab('Tools');
+  await phone.see(t('cleanup.hint'));
   await capture('tools');
   await tap(t('settings.title'));
   await capture('settings');

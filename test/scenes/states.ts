@@ -64,5 +64,6 @@ scene('an empty file', async (phone, capture) => {
   await phone.tab('Tools');
   await phone.willPick({ name: 'Nobody.vcf', text: '' });
   await phone.tap(phone.t('tools.import'));
+  await phone.see(phone.t('restore.empty'));
   await capture('restore-empty');
 });

@@ -11,10 +11,6 @@ function driveCloud(phone: PhoneDriver) {
   const { page, run, t, tap } = phone;
   const field = async (key: string) =>
     page.getByRole('textbox', { name: await t(key), exact: true });
-  const shown = (text: string | RegExp) =>
-    page.getByText(text).filter({ visible: true }).last();
-  const see = async (key: string, values?: object) =>
-    shown(await t(key, values)).waitFor();
 
   async function signInWithPlatform() {
     const provider = await run(({ phone }) => phone.services.signIn.provider);
@@ -23,8 +19,6 @@ function driveCloud(phone: PhoneDriver) {
 
   return {
     field,
-    shown,
-    see,
     signInWithPlatform,
     set: (changes: object) =>
       run(({ phone }, state) => phone.cloud.settings.setState(state), changes),

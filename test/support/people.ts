@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import type { SeedContact } from '../../dev/standins/seed';
 import { makeCard } from '../../src/domain/contact/card';
 import type { Card } from '../../src/domain/contact/types';
@@ -17,6 +18,11 @@ export function card(
     ...(email && { emails: [{ label: 'home', address: email }] }),
     ...fields,
   });
+}
+
+export function birthdayIn(days: number) {
+  const date = addDays(new Date(), days);
+  return { month: date.getMonth() + 1, day: date.getDate() };
 }
 
 type Placement = Omit<SeedContact, 'card' | 'marks'> & {

@@ -4,8 +4,9 @@ import type { Running } from '../../dev/browser/runPhone';
 import type { SystemState } from '../../dev/standins/system';
 import { contactsOf } from '../../src/domain/contact/linkRecords';
 import { displayName } from '../../src/domain/contact/names';
-import type { ContactRecord } from '../../src/domain/contact/types';
+import type { Card, ContactRecord } from '../../src/domain/contact/types';
 import type { TabRoutes } from '../../src/navigation/routes';
+import { stillness } from './stillness';
 
 export type PhoneDriver = ReturnType<typeof drivePhone>;
 
@@ -49,12 +50,22 @@ export function drivePhone(page: Page, defaults: PhoneSetup = {}) {
       }),
     );
 
+  const shown = (text: string | RegExp) =>
+    page.getByText(text).filter({ visible: true }).last();
+
+  const still = () => page.evaluate(stillness);
+
   return {
     page,
     run,
     t,
     contacts,
     handoffs,
+    shown,
+    still,
+    see: async (text: string | RegExp | Promise<string>) =>
+      expect(shown(await text)).toBeVisible(),
+    haptics: () => run(({ phone }) => phone.system.getState().haptics),
     names: async () => (await contacts()).map(displayName).sort(),
 
     /** Access is granted unless the setup says otherwise. */
@@ -102,8 +113,20 @@ export function drivePhone(page: Page, defaults: PhoneSetup = {}) {
       await expect(dialog.getByRole('heading').first()).toBeInViewport({
         ratio: 1,
       });
-      await dialog.getByRole('heading').first().hover();
+      await still();
       return dialog;
+    },
+
+    /** Changes a contact's first record in the phone's own contacts app. */
+    async editOutside(name: string, changes: Partial<Card>) {
+      const { records } = (await contacts()).find(
+        one => displayName(one) === name,
+      )!;
+      await run(
+        ({ phone }, [id, fields]) =>
+          phone.contacts.edit(id, card => ({ ...card, ...fields })),
+        [records[0].id, changes] as const,
+      );
     },
 
     setSystem: (changes: Partial<SystemState>) =>

@@ -1,5 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import { accessibilityFaults } from './accessibilityFaults';
 import { PHONE_WINDOW } from './chromium';
 import { expect, test } from './fixtures';
 import { layoutFaults, SMALL_PHONE } from './layoutFaults';
@@ -42,21 +41,6 @@ function scaleText(factor: number) {
   }
 }
 
-async function checkAccessibility(page: Page, name: string) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(
-        node => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`,
-      ),
-    );
-  expect.soft(serious, `axe on ${name}`).toEqual([]);
-}
-
 /**
  * A walk through some screens, which calls `capture` at each state worth a look.
  * Every capture is checked for clipped text and small controls. `npm test` also runs
@@ -84,9 +68,11 @@ export function scene(
       test(`${title} @${lookName}`, async ({ phone, page }, { project }) => {
         test.slow();
         await walk(phone, async name => {
-          if (textScale) await page.evaluate(scaleText, textScale);
-          // Lets sheets, dialogs and photos arrive.
-          await page.waitForTimeout(450);
+          await phone.still();
+          if (textScale) {
+            await page.evaluate(scaleText, textScale);
+            await phone.still();
+          }
           expect
             .soft(await layoutFaults(phone), `layout of ${name}.${lookName}`)
             .toEqual([]);
@@ -96,9 +82,16 @@ export function scene(
               colorScheme === 'dark' ? 1 : 0,
             );
             const label = `${name}.${lookName === 'en' ? colorScheme : lookName}`;
-            if (project.name === 'screenshots')
+            if (project.name === 'screenshots') {
               await page.screenshot({ path: `screenshots/${label}.png` });
-            else if (lookName === 'en') await checkAccessibility(page, label);
+            } else if (lookName === 'en') {
+              // The dark theme changes nothing but colours.
+              const faults = await accessibilityFaults(
+                page,
+                colorScheme === 'dark',
+              );
+              expect.soft(faults, `axe on ${label}`).toEqual([]);
+            }
           }
         });
       });
