@@ -68,6 +68,7 @@ const entry = z.discriminatedUnion('type', [
           }),
         ),
         deletes: z.array(record),
+        kept: z.array(record).optional(),
       }),
     ),
   }),

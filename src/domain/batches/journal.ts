@@ -33,10 +33,10 @@ export interface JournalStep {
     marks?: Marks;
     onlyMarks?: boolean;
   }[];
-  /** Every source, until the outcome tells which of them stayed. */
-  deletes: ContactRecord[];
+  /** As planned, until the outcome tells which of them stayed. */
+  deletes: readonly ContactRecord[];
   /** Sources that stayed beside their copy. */
-  kept?: ContactRecord[];
+  kept?: readonly ContactRecord[];
 }
 
 export interface StepOutcome {
@@ -126,7 +126,9 @@ export function addEntry(journal: Journal, entry: JournalEntry) {
       });
       const deletes = step.deletes.filter(({ id }) => deletedIds.includes(id));
       if (writes.length + deletes.length > 0) {
-        const kept = step.deletes.filter(({ id }) => !deletedIds.includes(id));
+        const kept = step.deletes
+          .filter(({ id }) => !deletedIds.includes(id))
+          .concat(step.kept ?? []);
         journal.steps.push({ ...step, writes, deletes, kept });
       }
       if (done) journal.done++;

@@ -46,7 +46,8 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
 
   const journalStep = (step: Step): JournalStep => ({
     name: stepName(step),
-    deletes: step.deletes.concat(step.kept ?? []),
+    deletes: step.deletes,
+    kept: step.kept,
     writes: operationsOf(step).map(write => {
       const { marks } = write;
       const card = addressBook.fit(write.card);

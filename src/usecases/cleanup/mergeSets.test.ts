@@ -251,15 +251,17 @@ test('cards that are all on the SIM need a look, and merge into the default acco
   ]);
 });
 
+const atTwoCompanies = [
+  person('Ana Ruiz', { mobile, email, company: 'Acme' }),
+  person('Ana Ruiz', { mobile, company: 'Initech' }),
+  person('A Ruiz', { mobile }),
+];
+
 test('without notes, a card stays if only a note could keep one of its values', async () => {
   const { core, phone } = await testPhone({
     platform: 'ios',
     settings: { noteLossAccepted: true },
-    contacts: [
-      person('Ana Ruiz', { mobile, email, company: 'Acme' }),
-      person('Ana Ruiz', { mobile, company: 'Initech' }),
-      person('A Ruiz', { mobile }),
-    ],
+    contacts: atTwoCompanies,
   });
   await phone.contacts.setNotesAvailable(false);
   await readBook(core);
@@ -270,6 +272,17 @@ test('without notes, a card stays if only a note could keep one of its values', 
   ]);
   expect(await doubtsOn(core)).toEqual(['needsNote']);
 });
+
+test('without notes, a merge that keeps a card counts truly under every fault', () =>
+  sweepFaults({
+    settings: { noteLossAccepted: true },
+    contacts: atTwoCompanies,
+    async plan(core, phone) {
+      await phone.contacts.setNotesAvailable(false);
+      await readBook(core);
+      return planEverySet(core);
+    },
+  }));
 
 test('a read-only record stays, is not copied, and is not offered again', async () => {
   const { core } = await testPhone({
