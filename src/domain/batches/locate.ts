@@ -105,8 +105,17 @@ export function* locate(
     traced.push({ ...traceOf(record), record });
     yield;
   }
-  const { pairs } = yield* pairOff(astray, traced, SUREST_FIRST);
-  for (const [{ id }, { record }] of pairs) located.set(id, record);
+  const { pairs, deleted } = yield* pairOff(astray, traced, SUREST_FIRST);
+  for (const [{ id }, { record }] of pairs) {
+    located.set(id, record);
+    unclaimed.delete(record.id);
+  }
+  // A card without a phone or email has only its id left once it is renamed.
+  for (const { id, containerId, keys, fate } of deleted) {
+    if (keys.length > 0 || fate === 'deleted') continue;
+    const record = unclaimed.get(id);
+    if (record?.containerId === containerId) located.set(id, record);
+  }
   return located;
 }
 

@@ -263,3 +263,24 @@ test('a background backup after a killed merge holds the survivor’s star', asy
     { marks: starred },
   ]);
 });
+
+test.each([
+  ['a number', { mobile }],
+  ['only a name', {}],
+])(
+  'a card with %s keeps its star when it is renamed after a killed move',
+  async (_, fields) => {
+    const { core, phone } = await testPhone({
+      contacts: [person('Ana Ruiz', { ...fields, star: 0 })],
+    });
+    const plan = moving(everyone(core)[0], phone.contacts.accounts.work);
+    await killedAtWrite(phone, 2, () => runBatch(core, plan));
+    await phone.services.addressBook.readAll(([copy]) =>
+      phone.contacts.edit(copy.id, card => ({ ...card, familyName: 'Soto' })),
+    );
+    expect(await listBatches(await startCore(phone))).toMatchObject([
+      { done: 1 },
+    ]);
+    expect(await recordsOn(phone)).toMatchObject([starred]);
+  },
+);

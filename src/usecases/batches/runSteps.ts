@@ -3,6 +3,7 @@ import {
   judgeStep,
   recordsOf,
   stepName,
+  type ReadBack,
 } from '../../domain/batches/checks';
 import {
   formerRecords,
@@ -84,6 +85,22 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
     await open.save();
   }
 
+  /** Once its source is gone, only the journal can lead a star or group to a copy. */
+  async function journalCopies(step: Step, readBack: readonly ReadBack[]) {
+    const isCopy = step.writes.some(({ type }) => type === 'create');
+    const isMarked = step.contacts
+      .map(({ id }) => marksOf(id))
+      .some(({ favorite, groups }) => favorite || groups.length > 0);
+    if (!isCopy || !isMarked) return;
+    const intent = journalStep(step);
+    const writes = intent.writes.map((write, at) => ({
+      ...write,
+      after: traceOf(readBack[at].record),
+    }));
+    open.add({ type: 'intent', people: [], steps: [{ ...intent, writes }] });
+    await open.save();
+  }
+
   return async (planned: readonly Step[]): Promise<Exception[]> => {
     const ids = planned.flatMap(recordsOf).map(record => record.id);
     const today = await readById(core, ids);
@@ -97,6 +114,7 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
 
     await journalIntent(steps.map(journalStep));
     const readBack = await writeCards(core, steps.flatMap(operationsOf));
+    if (steps.length === 1) await journalCopies(steps[0], readBack);
     const verdicts = steps.map(step =>
       judgeStep(step, readBack.splice(0, step.writes.length)),
     );
