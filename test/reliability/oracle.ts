@@ -99,9 +99,11 @@ export async function createOracle(handset: Handset) {
       }
     }
     for (const { id, state } of now.batches) {
-      // The app offers to finish an Undo that was cut short.
-      const owed = state === 'undoing' ? debts.get(id)!.facts : [];
-      lost = lost.filter(fact => !(fact.of && isAmong(owed, fact)));
+      if (state !== 'undoing') continue;
+      // The app offers to finish it, which returns some marks and takes others off.
+      const { facts, expendable } = debts.get(id)!;
+      const inTransit = [...facts, ...expendable];
+      lost = lost.filter(fact => !(fact.of && isAmong(inTransit, fact)));
     }
     if (undoes?.warned && backup) {
       debts.set(backup.id, {
