@@ -87,3 +87,8 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser would take a sideways swipe inside a scroller for itself. */
+[data-testid='swipeable'] * {
+  touch-action: pan-y;
+}

@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useReducer, useState, type ComponentType } from 'react';
+import { memo, useMemo, useReducer, useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../app.json';
 import { CrashGuard } from '../components/CrashGuard';
@@ -42,6 +42,28 @@ const SCREENS = Object.entries({
 }) as [string, ComponentType][];
 
 /** Without access to contacts, the permission screen is the only one there is. */
+const Screens = memo(function Screens({ hasAccess }: { hasAccess: boolean }) {
+  const { dark } = useTheme();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        title: displayName,
+        statusBarStyle: dark ? 'light' : 'dark',
+      }}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+    >
+      {hasAccess ? (
+        SCREENS.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))
+      ) : (
+        <Stack.Screen name="Permission" component={PermissionScreen} />
+      )}
+    </Stack.Navigator>
+  );
+});
+
 export function RootNavigator() {
   const { colors, dark, rtl } = useTheme();
   const hasAccess = useBook(book => canRead(book.access));
@@ -76,24 +98,7 @@ export function RootNavigator() {
             collapsable={false}
             style={StyleSheet.absoluteFill}
           >
-            <Stack.Navigator
-              screenOptions={{
-                headerShown: false,
-                title: displayName,
-                statusBarStyle: dark ? 'light' : 'dark',
-              }}
-              screenLayout={({ children }) => (
-                <CrashGuard>{children}</CrashGuard>
-              )}
-            >
-              {hasAccess ? (
-                SCREENS.map(([name, component]) => (
-                  <Stack.Screen key={name} name={name} component={component} />
-                ))
-              ) : (
-                <Stack.Screen name="Permission" component={PermissionScreen} />
-              )}
-            </Stack.Navigator>
+            <Screens hasAccess={hasAccess} />
           </View>
           <RestartPrompt />
           {ready && hasAccess && (

@@ -4,7 +4,7 @@ import { Problem } from '../domain/problem';
 const SLICE_MS = 24;
 // The tap that starts a job is drawn in the same turn as its first slice.
 const FIRST_SLICE_MS = 4;
-const MOST_SETTLING_TRIES = 6;
+const MOST_SETTLING_TRIES = 8;
 
 // All jobs run on one thread. With a clock each, the slices of one after another would add up.
 let sliceEnd = 0;
@@ -38,12 +38,13 @@ export function createPacer(signal?: AbortSignal) {
   };
 }
 
-/** Waits until a timer is on time, which shows that the screen has finished drawing. */
+/** Waits until two timers in a row are on time, which shows that the screen has finished drawing. */
 export async function letScreenSettle() {
-  for (let tries = 0; tries < MOST_SETTLING_TRIES; tries++) {
+  let onTime = 0;
+  for (let tries = 0; onTime < 2 && tries < MOST_SETTLING_TRIES; tries++) {
     const start = Date.now();
     await new Promise(resolve => setTimeout(resolve, SLICE_MS));
-    if (Date.now() - start < 2 * SLICE_MS) return;
+    onTime = Date.now() - start < 2 * SLICE_MS ? onTime + 1 : 0;
   }
 }
 

@@ -8,6 +8,9 @@ export const radius = { sm: 4, md: 8, lg: 12, xl: 16, pill: 999 } as const;
 /** The smallest side of anything that can be tapped. */
 export const TOUCH = 44;
 
+/** At the usual text size. */
+export const CONTACT_ROW_HEIGHT = 64;
+
 // The weight serves the scripts that Inter lacks. From 700 up, Android would
 // look for a file named `_bold` and fall back to the system font.
 export const fonts = {

@@ -105,6 +105,8 @@ export function Sheet(props: SheetProps) {
     };
   }, [countSheet, hideToast, visible]);
 
+  // Most sheets are never opened, and each is costly to set up.
+  if (!shown.visible) return null;
   return (
     <BottomSheetModal
       ref={modal}

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { GUTTER, makeStyles, radius, space, TOUCH } from '../../theme';
+import { useHasLasted } from '../../hooks/useHasLasted';
+import {
+  CONTACT_ROW_HEIGHT,
+  GUTTER,
+  makeStyles,
+  radius,
+  space,
+  TOUCH,
+} from '../../theme';
 import { Stack } from './Stack';
 
 const WIDTHS = ['55%', '70%', '45%', '62%'] as const;
@@ -13,8 +21,7 @@ const PULSE = {
   animationIterationCount: 'infinite',
 } as const;
 
-/** Grey rows that stand in for a list while it loads. */
-export function Skeleton({ rows = 8 }: { rows?: number }) {
+function GreyRows({ rows }: { rows: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const still = useReducedMotion();
@@ -40,9 +47,14 @@ export function Skeleton({ rows = 8 }: { rows?: number }) {
   );
 }
 
+/** Grey rows that stand in for a list that is slow to load. */
+export function Skeleton({ rows = 8 }: { rows?: number }) {
+  return useHasLasted() && <GreyRows rows={rows} />;
+}
+
 const useStyles = makeStyles(({ colors }) => ({
   list: { flexShrink: 1, overflow: 'hidden' },
-  row: { height: 64, paddingHorizontal: space.md },
+  row: { height: CONTACT_ROW_HEIGHT, paddingHorizontal: space.md },
   circle: {
     width: TOUCH,
     height: TOUCH,

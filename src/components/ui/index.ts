@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Chip';
 export * from './CountTile';
+export * from './Deferred';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './fields';

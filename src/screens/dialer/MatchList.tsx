@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ContactRow } from '../../components/ContactRow';
 import { FavoriteMark } from '../../components/FavoriteMark';
 import {
+  Deferred,
   IconBadge,
   IconButton,
   List,
   Skeleton,
-  Stack,
   Text,
 } from '../../components/ui';
 import type { Contact } from '../../domain/contact/types';
@@ -20,7 +20,7 @@ import { useListFromTop } from '../../hooks/useListFromTop';
 import { useFormats } from '../../hooks/useLocale';
 import { useFavorite } from '../../hooks/useStar';
 import { useRoutes } from '../../navigation/routes';
-import { space } from '../../theme';
+import { CONTACT_ROW_HEIGHT, space } from '../../theme';
 
 // Each key redraws the matches, and few people scroll them.
 const DRAW_DISTANCE = 64;
@@ -41,26 +41,26 @@ function MatchRow({ contact, match, onCall }: MatchRowProps) {
     contact.phones.find(phone => phone.number === match?.detail?.text)
       ?.number ?? targetFor(contact, 'call', favorite?.choices)?.value;
   return (
-    <Stack row gap={0} style={styles.match}>
-      <ContactRow
-        card={contact}
-        match={match}
-        subtitle={number && format.ltr(number)}
-        trailing={favorite ? <FavoriteMark /> : null}
-        style={styles.fill}
-        onPress={() =>
-          routes.navigate('ContactDetail', { contactId: contact.id })
-        }
-      />
-      {number !== undefined && (
-        <IconButton
-          icon="call-outline"
-          variant="soft"
-          label={t('actions.named.call', { name: format.name(contact) })}
-          onPress={() => onCall(number)}
-        />
-      )}
-    </Stack>
+    <ContactRow
+      card={contact}
+      match={match}
+      subtitle={number && format.ltr(number)}
+      trailing={favorite ? <FavoriteMark /> : null}
+      onPress={() =>
+        routes.navigate('ContactDetail', { contactId: contact.id })
+      }
+      beside={
+        number !== undefined && (
+          <IconButton
+            icon="call-outline"
+            variant="soft"
+            label={t('actions.named.call', { name: format.name(contact) })}
+            onPress={() => onCall(number)}
+            style={styles.call}
+          />
+        )
+      }
+    />
   );
 }
 
@@ -107,11 +107,16 @@ export const MatchList = memo(function MatchList({
         data={shown}
         onEndReached={() => setLimit(shown.length + MATCHES_AT_A_TIME)}
         renderItem={({ item }) => (
-          <MatchRow
-            contact={item}
-            match={matchOf(item)}
-            onCall={number => start('call', number)}
-          />
+          // The first key makes a screenful of rows, which would hold up the second.
+          <View style={styles.match}>
+            <Deferred>
+              <MatchRow
+                contact={item}
+                match={matchOf(item)}
+                onCall={number => start('call', number)}
+              />
+            </Deferred>
+          </View>
         )}
       />
       {results.length === 0 && (
@@ -129,7 +134,8 @@ export const MatchList = memo(function MatchList({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  match: { paddingEnd: space.md },
+  match: { minHeight: CONTACT_ROW_HEIGHT },
+  call: { marginEnd: space.sm },
   hint: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BookNotice } from '../../components/BookNotice';
 import {
+  Deferred,
   IconButton,
   Row,
   RowGroup,
@@ -29,37 +30,39 @@ export function ToolsScreen() {
         />
       }
     >
-      <BackupStatusCard />
-      <BookNotice />
-      <CleanupSummary />
-      <Section title={t('tools.organize')}>
-        <RowGroup>
-          <Row
-            icon="archive-outline"
-            title={t('tools.backups')}
-            subtitle={t('tools.backupsHint')}
-            onPress={() => routes.navigate('Backups')}
-          />
-          <Row
-            icon="download-outline"
-            title={t('tools.import')}
-            subtitle={t('tools.importHint')}
-            onPress={() => importFile()}
-          />
-          <Row
-            icon="swap-horizontal-outline"
-            title={t('tools.move')}
-            subtitle={t('tools.moveHint')}
-            onPress={() => routes.navigate('Move')}
-          />
-          <Row
-            icon="time-outline"
-            title={t('tools.recentChanges')}
-            subtitle={t('tools.recentChangesHint')}
-            onPress={() => routes.navigate('RecentChanges')}
-          />
-        </RowGroup>
-      </Section>
+      <Deferred>
+        <BackupStatusCard />
+        <BookNotice />
+        <CleanupSummary />
+        <Section title={t('tools.organize')}>
+          <RowGroup>
+            <Row
+              icon="archive-outline"
+              title={t('tools.backups')}
+              subtitle={t('tools.backupsHint')}
+              onPress={() => routes.navigate('Backups')}
+            />
+            <Row
+              icon="download-outline"
+              title={t('tools.import')}
+              subtitle={t('tools.importHint')}
+              onPress={() => importFile()}
+            />
+            <Row
+              icon="swap-horizontal-outline"
+              title={t('tools.move')}
+              subtitle={t('tools.moveHint')}
+              onPress={() => routes.navigate('Move')}
+            />
+            <Row
+              icon="time-outline"
+              title={t('tools.recentChanges')}
+              subtitle={t('tools.recentChangesHint')}
+              onPress={() => routes.navigate('RecentChanges')}
+            />
+          </RowGroup>
+        </Section>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
 import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { NoResults } from '../../../components/ContactChecklist';
 import {
   Button,
+  Deferred,
   EmptyState,
   List,
   Skeleton,
@@ -15,11 +17,14 @@ import type { Search } from '../../../hooks/useContactSearch';
 import { useBook } from '../../../hooks/useCore';
 import { useListFromTop } from '../../../hooks/useListFromTop';
 import { useStarring } from '../../../hooks/useStar';
+import { useRoutes } from '../../../navigation/routes';
 import { makeStyles, space } from '../../../theme';
 import { LetterIndex } from './LetterIndex';
 import { ListedContact } from './ListedContact';
+import { PulledRow } from './PulledRow';
 import type { Filtering } from './useFiltering';
 import { useRowJump } from './useRowJump';
+import { useRowSwipe } from './useRowSwipe';
 
 /** A contact, or the letter that heads a section. */
 type Item = Contact | string;
@@ -106,6 +111,18 @@ export const ContactList = memo(function ContactList({
   const isGrowing = isReading || search.status === 'indexing';
 
   const starring = useStarring();
+  const { gesture, row, isUnderWay, ...pull } = useRowSwipe(
+    list,
+    item => typeof item !== 'string' && starring.toggle(item),
+  );
+  const routes = useRoutes();
+  const open = useCallback(
+    ({ id }: Contact) => {
+      if (!isUnderWay()) routes.navigate('ContactDetail', { contactId: id });
+    },
+    [isUnderWay, routes],
+  );
+
   const { matchOf } = search;
   const showsBirthday = filters.upcomingBirthday;
   const renderItem = useCallback(
@@ -119,9 +136,10 @@ export const ContactList = memo(function ContactList({
           showsBirthday={showsBirthday}
           besideIndex={hasIndex}
           starring={starring}
+          onOpen={open}
         />
       ),
-    [hasIndex, matchOf, showsBirthday, starring],
+    [hasIndex, matchOf, open, showsBirthday, starring],
   );
 
   const total = isWhole ? passed.length : undefined;
@@ -137,20 +155,34 @@ export const ContactList = memo(function ContactList({
 
   return (
     <View style={styles.fill}>
-      <List<Item>
-        ref={list}
-        drawDistance={DRAW_DISTANCE}
-        onCommitLayoutEffect={isWhole ? settle : undefined}
-        data={isWhole ? lettered.items : passed}
-        stickyHeaderIndices={isWhole ? lettered.headerRows : undefined}
-        showsVerticalScrollIndicator={!hasIndex}
-        getItemType={typeOfItem}
-        ListEmptyComponent={isGrowing ? null : nobody}
-        ListFooterComponent={footer}
-        renderItem={renderItem}
-      />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View testID="swipeable" style={styles.rows}>
+          <List<Item>
+            ref={list}
+            drawDistance={DRAW_DISTANCE}
+            onCommitLayoutEffect={isWhole ? settle : undefined}
+            data={isWhole ? lettered.items : passed}
+            stickyHeaderIndices={isWhole ? lettered.headerRows : undefined}
+            showsVerticalScrollIndicator={!hasIndex}
+            getItemType={typeOfItem}
+            ListEmptyComponent={isGrowing ? null : nobody}
+            ListFooterComponent={footer}
+            renderItem={renderItem}
+          />
+          {row && typeof row.item !== 'string' && (
+            <PulledRow {...row} {...pull} contact={row.item}>
+              {renderItem(row)}
+            </PulledRow>
+          )}
+        </View>
+      </GestureDetector>
       {hasIndex && (
-        <LetterIndex stops={lettered.stops} onPick={({ row }) => jumpTo(row)} />
+        <Deferred>
+          <LetterIndex
+            stops={lettered.stops}
+            onPick={stop => jumpTo(stop.row)}
+          />
+        </Deferred>
       )}
     </View>
   );
@@ -158,6 +190,7 @@ export const ContactList = memo(function ContactList({
 
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
+  rows: { flex: 1, overflow: 'hidden' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

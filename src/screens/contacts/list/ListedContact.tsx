@@ -10,10 +10,8 @@ import type { RowMatch } from '../../../hooks/useContactSearch';
 import { useFormats } from '../../../hooks/useLocale';
 import { useFavorite, type Starring } from '../../../hooks/useStar';
 import { useToday } from '../../../hooks/useToday';
-import { useRoutes } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import { INDEX_WIDTH } from './LetterIndex';
-import { SwipeToStar } from './SwipeToStar';
 
 function Countdown({ birthday }: { birthday: PartialDate }) {
   const { t } = useTranslation();
@@ -42,40 +40,32 @@ interface ListedContactProps {
   showsBirthday?: boolean;
   besideIndex: boolean;
   starring: Starring;
+  onOpen(contact: Contact): void;
 }
 
-/** A row of the Contacts tab: a tap opens the contact, and a swipe flips its star. */
+/** A row of the Contacts tab. */
 export const ListedContact = memo(function ListedContact({
   contact,
   match,
   showsBirthday,
   besideIndex,
   starring,
+  onOpen,
 }: ListedContactProps) {
-  const routes = useRoutes();
   const starred = useFavorite(contact) !== undefined;
-  const label = starring.label(starred);
-  const toggle = () => starring.toggle(contact);
   const birthday = showsBirthday ? contact.birthday : undefined;
   return (
-    <SwipeToStar starred={starred} onSwipe={toggle}>
-      {isSwiping => (
-        <ContactRow
-          testID="contact"
-          card={contact}
-          match={birthday ? { name: match?.name } : match}
-          subtitle={birthday && <Countdown birthday={birthday} />}
-          trailing={starred && <FavoriteMark />}
-          style={besideIndex && styles.besideIndex}
-          accessibilityActions={[{ name: 'star', label }]}
-          onAccessibilityAction={toggle}
-          onPress={() => {
-            if (!isSwiping)
-              routes.navigate('ContactDetail', { contactId: contact.id });
-          }}
-        />
-      )}
-    </SwipeToStar>
+    <ContactRow
+      testID="contact"
+      card={contact}
+      match={birthday ? { name: match?.name } : match}
+      subtitle={birthday && <Countdown birthday={birthday} />}
+      trailing={starred && <FavoriteMark />}
+      style={besideIndex && styles.besideIndex}
+      accessibilityActions={[{ name: 'star', label: starring.label(starred) }]}
+      onAccessibilityAction={() => starring.toggle(contact)}
+      onPress={() => onOpen(contact)}
+    />
   );
 });
 

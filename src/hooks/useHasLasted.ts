@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const NOTICEABLE_MS = 200;
+
+/** True once a wait is long enough to show. A sign of a shorter one would only flash. */
+export function useHasLasted() {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(true), NOTICEABLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasLasted;
+}
