@@ -1,9 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CrashGuard } from './src/components/CrashGuard';
 import { QuestionHost } from './src/components/QuestionHost';
@@ -13,7 +16,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import type { TidykinApp } from './src/sync/createApp';
 import { buildTheme, ThemeContext } from './src/theme';
 
-/** The entry point makes `app` from its services, since background work needs it too. */
+/** The entry point makes `app` and starts it, since background work needs it too. */
 export default function App({ app }: { app: TidykinApp }) {
   const { core, language } = app;
   const locale = useStore(language.active);
@@ -27,15 +30,11 @@ export default function App({ app }: { app: TidykinApp }) {
   const rtl = locale?.rtl ?? false;
   const theme = useMemo(() => buildTheme(dark, rtl), [dark, rtl]);
 
-  useEffect(() => {
-    app.start();
-  }, [app]);
-
   return (
     <GestureHandlerRootView
       style={{ flex: 1, backgroundColor: theme.colors.background }}
     >
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContext value={app}>
           <QueryClientProvider client={core.cloud.queryClient}>
             <I18nextProvider i18n={language.i18n}>

@@ -13,5 +13,5 @@ const Root = () => <App app={app} />;
 AppRegistry.registerComponent(name, () => Root);
 registerHeadlessTask(() => app.runInBackground());
 
-// iOS launches the app for a background refresh without showing any screen.
+// Not in App: iOS launches the app for a background refresh without any screen.
 void app.start();

@@ -49,6 +49,7 @@ export async function runPhone() {
   window.tidykin = parent.tidykin = running;
 
   performance.mark('app-mount');
+  void running.app.start();
   createRoot(document.getElementById('root')!).render(<Phone {...running} />);
 
   if (setup.hidePanel) return;

@@ -1,24 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { Card } from '../domain/contact/types';
-import {
-  sortCards,
-  sortsByPinyin,
-  type SortOrder,
-} from '../domain/listing/sorting';
-import { pinyinFor } from '../domain/search/pinyin';
 import type { Backup } from '../repositories/backupCatalog';
-import { mapPaced, runPaced, type Progress } from '../services/pacing';
+import { mapPaced } from '../services/pacing';
 import {
   compareWithToday,
   readSavedCards,
   type CurrentCard,
   type SavedCard,
 } from '../usecases/backups/openBackup';
+import { listInOrder } from '../usecases/search/indexCards';
 import { LOCAL_READ } from './localRead';
 import { useBook, useCore, useSetting } from './useCore';
 import { useLocale } from './useLocale';
+import { useProgress } from './useProgress';
 
 export const BACKUP_PARTS = ['all', 'deleted', 'changed', 'added'] as const;
 
@@ -31,11 +27,6 @@ export interface BackupPerson extends Card {
   current?: CurrentCard;
 }
 
-async function sorted(people: BackupPerson[], order: SortOrder) {
-  const pinyin = sortsByPinyin(order) ? await pinyinFor(people) : undefined;
-  return (await runPaced(sortCards(people, order, pinyin))).cards;
-}
-
 /** A backup's people in A–Z order, and then how they differ from today's. */
 export function useBackupContents(backup: Backup) {
   const core = useCore();
@@ -43,7 +34,7 @@ export function useBackupContents(backup: Backup) {
     language: useLocale().language,
     sortBy: useSetting('sortBy'),
   };
-  const [progress, setProgress] = useState<Progress>();
+  const [progress, setProgress] = useProgress();
 
   const file = useQuery({
     ...LOCAL_READ,
@@ -56,7 +47,7 @@ export function useBackupContents(backup: Backup) {
         id: String(saved.position),
         saved,
       }));
-      return { cards, people: await sorted(people, order) };
+      return { cards, people: (await listInOrder(people, order)).cards };
     },
   });
 
@@ -81,7 +72,7 @@ export function useBackupContents(backup: Backup) {
             changed: contents.people.filter(({ saved }) =>
               changedTo.has(saved),
             ),
-            added: await sorted(added, order),
+            added: (await listInOrder(added, order)).cards,
             gone,
             changedTo,
           };

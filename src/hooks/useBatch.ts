@@ -8,6 +8,7 @@ import {
 } from '../domain/batches/plan';
 import type { Card } from '../domain/contact/types';
 import { isProblem } from '../domain/problem';
+import { atDrawingPace } from '../services/pacing';
 import type { BatchProgress } from '../store/batchState';
 import { runBatch, type BatchOptions } from '../usecases/batches/runBatch';
 import { undoBatch } from '../usecases/batches/undoBatch';
@@ -16,8 +17,6 @@ import { useAsk, useAttempt, useToast } from './useFeedback';
 import { useFormats } from './useLocale';
 
 const NAMES_SHOWN = 8;
-// A step can take under a millisecond, and drawing each would cost more than it does.
-const REDRAW_MS = 80;
 
 interface Options extends Pick<BatchOptions, 'review'> {
   /** In place of the usual words for a batch that went as planned. */
@@ -43,15 +42,9 @@ function useJob() {
       const { display } = batches;
       if (display.getState().running) return undefined;
 
-      let latest: BatchProgress;
-      let redraw: ReturnType<typeof setTimeout> | undefined;
-      function onProgress(progress: BatchProgress) {
-        latest = progress;
-        redraw ??= setTimeout(() => {
-          redraw = undefined;
-          display.setState({ running: { job, progress: latest } });
-        }, REDRAW_MS);
-      }
+      const onProgress = atDrawingPace((progress: BatchProgress) =>
+        display.setState({ running: { job, progress } }),
+      );
 
       async function askAboutNotes(error: unknown) {
         if (!isProblem(error, 'notesUnreadable')) throw error;
@@ -72,7 +65,6 @@ function useJob() {
       const result = await attempt(() =>
         start(onProgress).catch(askAboutNotes),
       );
-      clearTimeout(redraw);
       const report = result && needsReport(result) ? result : undefined;
       display.setState({ running: undefined, report });
       if (result) services.haptics.play(report ? 'failure' : 'success');

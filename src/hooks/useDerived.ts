@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import type { Card } from '../domain/contact/types';
 
 /** A slow job on a list of cards, done once for all the screens that show that list. */
@@ -34,6 +35,7 @@ export function useDerived<Item extends Card, Value>(
   derivation: Derivation<NoInfer<Item>, Value>,
   cards: readonly Item[],
 ) {
+  const { showBoundary } = useErrorBoundary();
   const [latest, setLatest] = useState<{
     derivation: typeof derivation;
     cards: readonly Item[];
@@ -48,21 +50,19 @@ export function useDerived<Item extends Card, Value>(
     if (isCurrent) return undefined;
     let isWanted = true;
     const start = () =>
-      derivation.run(cards).then(
-        value => isWanted && setLatest({ derivation, cards, value }),
-        // Thrown while rendering, it reaches the screen's error boundary.
-        error =>
-          setLatest(() => {
-            throw error;
-          }),
-      );
+      derivation
+        .run(cards)
+        .then(
+          value => isWanted && setLatest({ derivation, cards, value }),
+          showBoundary,
+        );
     // The screen draws first.
     const timer = setTimeout(start, 0);
     return () => {
       clearTimeout(timer);
       isWanted = false;
     };
-  }, [derivation, cards, isCurrent]);
+  }, [derivation, cards, isCurrent, showBoundary]);
 
   return { latest, isCurrent };
 }

@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useId, useState } from 'react';
+import { useDeferredValue, useEffect, useId } from 'react';
 import { useStore } from 'zustand';
-import type { Progress } from '../services/pacing';
 import {
   openRestoreFile,
   type RestoreSource,
@@ -10,13 +9,14 @@ import {
 import { previewRestore } from '../usecases/restore/previewRestore';
 import { LOCAL_READ } from './localRead';
 import { useBook, useCore } from './useCore';
+import { useProgress } from './useProgress';
 
 /** Reads a file once, and matches it again whenever the address book changes. */
 export function useRestorePreview(source: RestoreSource) {
   const core = useCore();
   const screen = useId();
-  const [reading, setReading] = useState<Progress>();
-  const [matching, setMatching] = useState<Progress>();
+  const [reading, setReading] = useProgress();
+  const [matching, setMatching] = useProgress();
 
   const file = useQuery({
     ...LOCAL_READ,
@@ -36,19 +36,21 @@ export function useRestorePreview(source: RestoreSource) {
 
   // A new phone's accounts may still be syncing in the very people of the file.
   const contacts = useBook(book => book.contacts);
-  const isCurrent = match.data?.contacts === contacts;
+  const isMatched = match.data?.contacts === contacts;
   const isFocused = useIsFocused();
   const isWriting = useStore(core.batches.display, shown => !!shown.running);
   const isIdle = match.isSuccess && !match.isFetching && !isWriting;
   const { refetch } = match;
   useEffect(() => {
-    if (isFocused && isIdle && !isCurrent) refetch();
-  }, [contacts, isCurrent, isFocused, isIdle, refetch]);
+    if (isFocused && isIdle && !isMatched) refetch();
+  }, [contacts, isMatched, isFocused, isIdle, refetch]);
 
+  // A preview is much to draw, so that is done in slices.
+  const preview = useDeferredValue(match.data);
   return {
     file: file.data,
-    preview: match.data,
-    isCurrent,
+    preview,
+    isCurrent: preview?.contacts === contacts,
     progress: cards ? matching : reading,
     failed: [file, match].find(query => query.isError),
   };

@@ -1,14 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { isProblem } from '../domain/problem';
-import type { Progress } from '../services/pacing';
 import { refreshBook } from '../sync/watchBook';
 import { isSameInput, scanBook } from '../usecases/cleanup/scanBook';
 import { useCore } from './useCore';
-
-// Drawing after every slice would take as long as the scan itself.
-const REDRAW_MS = 120;
+import { useProgress } from './useProgress';
 
 /**
  * Scans while the screen is in view and the findings are out of date. `last` may
@@ -19,7 +17,8 @@ export function useScan() {
   const book = useStore(core.book);
   const decisions = useStore(core.cleanup.differentPeople);
   const findings = useStore(core.cleanup.scan, scan => scan.findings);
-  const [progress, setProgress] = useState<Progress>();
+  const [progress, onProgress] = useProgress();
+  const { showBoundary } = useErrorBoundary();
 
   const last = book.status === 'ready' ? findings : undefined;
   const current = useMemo(
@@ -31,25 +30,14 @@ export function useScan() {
   useEffect(() => {
     if (!isDue) return undefined;
     const job = new AbortController();
-    let drawnAt = 0;
-    function onProgress(latest: Progress) {
-      if (Date.now() - drawnAt < REDRAW_MS) return;
-      drawnAt = Date.now();
-      setProgress(latest);
-    }
-    scanBook(core, { signal: job.signal, onProgress }).then(
-      () => setProgress(undefined),
-      error => {
-        if (isProblem(error, 'cancelled') || isProblem(error, 'shortRead'))
-          return;
-        // Thrown while rendering, it reaches the screen's error boundary.
-        setProgress(() => {
-          throw error;
-        });
-      },
-    );
+    onProgress({ done: 0, total: 0 });
+    scanBook(core, { signal: job.signal, onProgress }).catch(error => {
+      if (!isProblem(error, 'cancelled') && !isProblem(error, 'shortRead')) {
+        showBoundary(error);
+      }
+    });
     return () => job.abort();
-  }, [book, core, decisions, isDue]);
+  }, [book, core, decisions, isDue, onProgress, showBoundary]);
 
   function scanAgain() {
     core.cleanup.scan.setState({ findings: undefined });

@@ -4,6 +4,8 @@ import { Problem } from '../domain/problem';
 const SLICE_MS = 24;
 // The tap that starts a job is drawn in the same turn as its first slice.
 const FIRST_SLICE_MS = 4;
+// A step can take under a millisecond, and drawing each would cost more than it does.
+const REDRAW_MS = 100;
 const MOST_SETTLING_TRIES = 8;
 
 // All jobs run on one thread. With a clock each, the slices of one after another would add up.
@@ -17,6 +19,18 @@ export interface Progress {
 export interface JobOptions {
   signal?: AbortSignal;
   onProgress?(progress: Progress): void;
+}
+
+/** Passes a job's progress on at the start of each stage, and then only now and then. */
+export function atDrawingPace<Report extends Progress>(
+  draw: (progress: Report) => void,
+) {
+  let drawnAt = 0;
+  return (progress: Report) => {
+    if (progress.done > 0 && Date.now() - drawnAt < REDRAW_MS) return;
+    drawnAt = Date.now();
+    draw(progress);
+  };
 }
 
 /**

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import {
   GUTTER,
   makeStyles,
@@ -47,6 +48,20 @@ export function Chip({
   );
 }
 
+/** Chips in one line that scrolls sideways. */
+export function ChipLine({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 interface BadgeProps {
   label: string;
   icon?: IconName;
@@ -68,6 +83,7 @@ export function Badge({ label, icon, tone = 'neutral' }: BadgeProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  line: { gap: space.sm, paddingHorizontal: space.md },
   target: { minHeight: TOUCH, maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     minHeight: 36,

@@ -15,6 +15,8 @@ const FIRST_DRAW = { initialDrawBatchSize: 16 };
 /** A row that is reused further away than this has been jumped over. */
 const MOST_ROWS_SCROLLED = 50;
 
+const hideKeyboard = () => Keyboard.dismiss();
+
 /**
  * A keystroke or a jump changes every row at once. The list must lay itself out
  * in one go, but what is in the rows can follow in slices. A row that scrolls in
@@ -39,7 +41,7 @@ export function List<Item>(
 ) {
   return (
     <FlashList
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      onScrollBeginDrag={hideKeyboard}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHORING}
       overrideProps={FIRST_DRAW}

@@ -1,12 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
-/** About a screenful of cards. */
-const AT_FIRST = 5;
-const AT_A_TIME = 3;
+const AT_A_TIME = 2;
 
 /** The first few items, then more at each turn, for a list that cannot recycle its rows. */
 export function useFewAtATime<Item>(items: readonly Item[]): Item[] {
-  const [limit, setLimit] = useState(AT_FIRST);
+  const [limit, setLimit] = useState(AT_A_TIME);
   const hasMore = limit < items.length;
   useEffect(() => {
     if (!hasMore) return undefined;

@@ -1,3 +1,4 @@
+import { atDrawingPace } from '../../services/pacing';
 import type { BackupProgress } from '../../store/backupState';
 import type { Core } from '../../store/core';
 import { settleBatches } from '../batches/journals';
@@ -8,8 +9,9 @@ export async function backUpNow(core: Core) {
   const { status } = core.backups;
   if (status.getState().run) return undefined;
   const abort = new AbortController();
-  const onProgress = (progress: BackupProgress) =>
-    status.setState({ run: { progress, cancel: () => abort.abort() } });
+  const onProgress = atDrawingPace((progress: BackupProgress) =>
+    status.setState({ run: { progress, cancel: () => abort.abort() } }),
+  );
   onProgress({ stage: 'reading', done: 0, total: 0 });
   try {
     await settleBatches(core);

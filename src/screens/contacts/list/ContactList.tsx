@@ -2,7 +2,7 @@ import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { NoResults } from '../../../components/ContactChecklist';
+import { NoResults } from '../../../components/NoResults';
 import {
   Button,
   Deferred,

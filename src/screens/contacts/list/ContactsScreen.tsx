@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BookNotice } from '../../../components/BookNotice';
 import {
   Button,
@@ -43,20 +43,18 @@ function NoContacts({ onAdd }: { onAdd(): void }) {
   const { t } = useTranslation();
   const importFile = useImportFile('import');
   return (
-    <ScrollView contentContainerStyle={styles.grow}>
-      <EmptyState
-        icon="people-outline"
-        title={t('contacts.empty')}
-        message={t('contacts.emptyHint')}
-      >
-        <Button icon="add" label={t('contacts.add')} onPress={onAdd} />
-        <Button
-          variant="plain"
-          label={t('tools.import')}
-          onPress={() => importFile()}
-        />
-      </EmptyState>
-    </ScrollView>
+    <EmptyState
+      icon="people-outline"
+      title={t('contacts.empty')}
+      message={t('contacts.emptyHint')}
+    >
+      <Button icon="add" label={t('contacts.add')} onPress={onAdd} />
+      <Button
+        variant="plain"
+        label={t('tools.import')}
+        onPress={() => importFile()}
+      />
+    </EmptyState>
   );
 }
 
@@ -93,5 +91,4 @@ export function ContactsScreen() {
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.md },
   notice: { paddingBottom: space.sm },
-  grow: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, Sheet } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipLine, Sheet } from '../../../components/ui';
 import type { Filters, ValueField } from '../../../domain/listing/filters';
 import { space } from '../../../theme';
 import { PeriodChoices, ValueChoices } from './FilterChoices';
@@ -45,12 +45,7 @@ const Chips = memo(function Chips({
   );
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
+    <ChipLine>
       {sheetChip('company', filters.company)}
       {sheetChip('jobTitle', filters.jobTitle)}
       <Chip
@@ -63,7 +58,7 @@ const Chips = memo(function Chips({
         'created',
         filters.created && t(`filters.periods.${filters.created}`),
       )}
-    </ScrollView>
+    </ChipLine>
   );
 });
 
@@ -111,5 +106,4 @@ export const FilterChips = memo(function FilterChips({
 
 const styles = StyleSheet.create({
   bar: { paddingTop: space.xs },
-  chips: { gap: space.sm, paddingHorizontal: space.md },
 });

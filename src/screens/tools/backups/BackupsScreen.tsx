@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../../components/OfflineBanner';
@@ -68,38 +68,48 @@ function Footer() {
   );
 }
 
-export function BackupsScreen() {
-  const { t } = useTranslation();
+const History = memo(function History({
+  onChoose,
+}: {
+  onChoose(id: string): void;
+}) {
   const format = useFormats();
   const backups = useBackups();
-  const [chosenId, setChosenId] = useState<string>();
   const startsDay = (index: number) =>
     index === 0 ||
     !isSameDay(backups[index - 1].createdAt, backups[index].createdAt);
+  return (
+    <List
+      data={backups}
+      keyExtractor={backup => backup.id}
+      ListHeaderComponent={Header}
+      ListFooterComponent={Footer}
+      renderItem={({ item, index }) => (
+        <>
+          {startsDay(index) && (
+            <Text
+              role="heading"
+              preset="label"
+              color="muted"
+              style={styles.day}
+            >
+              {format.day(item.createdAt)}
+            </Text>
+          )}
+          <HistoryCard backup={item} onPress={() => onChoose(item.id)} />
+        </>
+      )}
+    />
+  );
+});
 
+export function BackupsScreen() {
+  const { t } = useTranslation();
+  const backups = useBackups();
+  const [chosenId, setChosenId] = useState<string>();
   return (
     <Screen title={t('tools.backups')}>
-      <List
-        data={backups}
-        keyExtractor={backup => backup.id}
-        ListHeaderComponent={Header}
-        ListFooterComponent={Footer}
-        renderItem={({ item, index }) => (
-          <>
-            {startsDay(index) && (
-              <Text
-                role="heading"
-                preset="label"
-                color="muted"
-                style={styles.day}
-              >
-                {format.day(item.createdAt)}
-              </Text>
-            )}
-            <HistoryCard backup={item} onPress={() => setChosenId(item.id)} />
-          </>
-        )}
-      />
+      <History onChoose={setChosenId} />
       <BackupSheet
         backup={backups.find(backup => backup.id === chosenId)}
         onClose={() => setChosenId(undefined)}

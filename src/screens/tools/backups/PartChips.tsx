@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/ui';
+import { View } from 'react-native';
+import { Chip, ChipLine } from '../../../components/ui';
 import {
   BACKUP_PARTS,
   type BackupPart,
 } from '../../../hooks/useBackupContents';
 import { useFormats } from '../../../hooks/useLocale';
-import { space } from '../../../theme';
 
 interface PartChipsProps {
   value: BackupPart;
@@ -29,12 +28,7 @@ export function PartChips({ value, countOf, onChange }: PartChipsProps) {
 
   return (
     <View role="radiogroup" aria-label={t('backup.show')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipLine>
         {BACKUP_PARTS.map(part => (
           <Chip
             key={part}
@@ -44,11 +38,7 @@ export function PartChips({ value, countOf, onChange }: PartChipsProps) {
             onPress={() => onChange(part)}
           />
         ))}
-      </ScrollView>
+      </ChipLine>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.md },
-});

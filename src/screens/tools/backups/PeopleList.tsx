@@ -1,17 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { NoResults } from '../../../components/ContactChecklist';
+import { View } from 'react-native';
 import { ContactRow } from '../../../components/ContactRow';
-import { Badge, List, SearchField } from '../../../components/ui';
+import { SearchablePeople } from '../../../components/SearchablePeople';
+import { Badge } from '../../../components/ui';
 import type {
   BackupPart,
   BackupPerson,
   Fate,
 } from '../../../hooks/useBackupContents';
-import { useContactSearch } from '../../../hooks/useContactSearch';
+import type { RowMatch } from '../../../hooks/useContactSearch';
 import { useFormats } from '../../../hooks/useLocale';
-import { space } from '../../../theme';
 import { describeChanges } from './describeChanges';
 
 const TONES = { deleted: 'danger', changed: 'info', added: 'accent' } as const;
@@ -27,16 +25,14 @@ interface PeopleListProps {
 export function PeopleList({ shown, people, fateOf, onOpen }: PeopleListProps) {
   const { t } = useTranslation();
   const format = useFormats();
-  const [query, setQuery] = useState('');
-  const { results, matchOf, status } = useContactSearch(people, query);
 
-  function renderItem({ item }: { item: BackupPerson }) {
-    const { part, was, now } = fateOf(item);
+  function renderRow(person: BackupPerson, match?: RowMatch) {
+    const { part, was, now } = fateOf(person);
     const changes = was && now && describeChanges(was, now, t, format);
     return (
       <ContactRow
-        card={item}
-        match={matchOf(item)}
+        card={person}
+        match={match}
         subtitle={changes?.map(change => change.title).join(' · ')}
         trailing={
           part && part !== shown ? (
@@ -45,26 +41,10 @@ export function PeopleList({ shown, people, fateOf, onOpen }: PeopleListProps) {
             </View>
           ) : undefined
         }
-        onPress={() => onOpen(item)}
+        onPress={() => onOpen(person)}
       />
     );
   }
 
-  return (
-    <>
-      <View style={styles.search}>
-        <SearchField value={query} onChangeText={setQuery} />
-      </View>
-      <List
-        data={results}
-        keyExtractor={person => person.id}
-        ListEmptyComponent={status === 'done' ? <NoResults /> : null}
-        renderItem={renderItem}
-      />
-    </>
-  );
+  return <SearchablePeople cards={people} renderRow={renderRow} />;
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { displayName } from '../../../../app.json';
 import {
   Button,
   EmptyState,
@@ -31,11 +32,11 @@ const Pages = createNativeStackNavigator<{
 }>();
 
 /** The overview and its lists share the choices, so they have a stack of their own. */
-function Review(previewed: Previewed) {
+const Review = memo(function Review(previewed: Previewed) {
   const review = useRestoreReview(previewed);
   const parts = useParts(previewed);
   return (
-    <Pages.Navigator screenOptions={{ headerShown: false, title: 'Tidykin' }}>
+    <Pages.Navigator screenOptions={{ headerShown: false, title: displayName }}>
       <Pages.Screen name="RestoreOverview">
         {({ navigation }) => (
           <Overview
@@ -52,7 +53,7 @@ function Review(previewed: Previewed) {
       </Pages.Screen>
     </Pages.Navigator>
   );
-}
+});
 
 function Restore({ source }: { source: RestoreSource }) {
   const { t } = useTranslation();
