@@ -8,7 +8,7 @@ import {
 } from '../domain/batches/plan';
 import type { Card } from '../domain/contact/types';
 import { isProblem } from '../domain/problem';
-import { atDrawingPace } from '../services/pacing';
+import { atDrawingPace, letScreenDraw } from '../services/pacing';
 import type { BatchProgress } from '../store/batchState';
 import { runBatch, type BatchOptions } from '../usecases/batches/runBatch';
 import { undoBatch } from '../usecases/batches/undoBatch';
@@ -62,6 +62,7 @@ function useJob() {
 
       hideToast();
       display.setState({ running: { job }, report: undefined });
+      await letScreenDraw();
       const result = await attempt(() =>
         start(onProgress).catch(askAboutNotes),
       );

@@ -24,9 +24,6 @@ export type Derivation<Item extends Card, Value> = ReturnType<
   typeof createDerivation<Item, Value>
 >;
 
-const haveSameCards = (a: readonly Card[], b: readonly Card[]) =>
-  a === b || (a.length === b.length && a.every((card, i) => card === b[i]));
-
 /**
  * The job's result and the cards that it is for. While a new list is being
  * worked on, that is the last result, and at first nothing.
@@ -41,8 +38,7 @@ export function useDerived<Item extends Card, Value>(
     cards: readonly Item[];
     value: Value;
   }>();
-  const isCurrent =
-    latest?.derivation === derivation && haveSameCards(latest.cards, cards);
+  const isCurrent = latest?.derivation === derivation && latest.cards === cards;
   const known = isCurrent ? undefined : derivation.peek(cards);
   if (known) setLatest({ derivation, cards, value: known });
 

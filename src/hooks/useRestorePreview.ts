@@ -36,21 +36,20 @@ export function useRestorePreview(source: RestoreSource) {
 
   // A new phone's accounts may still be syncing in the very people of the file.
   const contacts = useBook(book => book.contacts);
-  const isMatched = match.data?.contacts === contacts;
+  const isCurrent = match.data?.contacts === contacts;
   const isFocused = useIsFocused();
   const isWriting = useStore(core.batches.display, shown => !!shown.running);
   const isIdle = match.isSuccess && !match.isFetching && !isWriting;
   const { refetch } = match;
   useEffect(() => {
-    if (isFocused && isIdle && !isMatched) refetch();
-  }, [contacts, isMatched, isFocused, isIdle, refetch]);
+    if (isFocused && isIdle && !isCurrent) refetch();
+  }, [contacts, isCurrent, isFocused, isIdle, refetch]);
 
   // A preview is much to draw, so that is done in slices.
   const preview = useDeferredValue(match.data);
   return {
     file: file.data,
     preview,
-    isCurrent: preview?.contacts === contacts,
     progress: cards ? matching : reading,
     failed: [file, match].find(query => query.isError),
   };

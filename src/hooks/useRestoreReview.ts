@@ -5,6 +5,7 @@ import { isProblem } from '../domain/problem';
 import { chooseWork } from '../domain/restore/steps';
 import type { Preview } from '../domain/restore/types';
 import { useRoutes } from '../navigation/routes';
+import { letScreenDraw } from '../services/pacing';
 import type {
   RestoreFile,
   RestoreSource,
@@ -19,8 +20,6 @@ export interface Previewed {
   source: RestoreSource;
   file: RestoreFile;
   preview: Preview;
-  /** False while the address book has changed since the preview was made. */
-  isCurrent: boolean;
 }
 
 export type RestoreReview = ReturnType<typeof useRestoreReview>;
@@ -80,6 +79,7 @@ export function useRestoreReview(previewed: Previewed) {
     const result = await attempt(() =>
       runBatch(planRestore(core, file.path, preview, choices), { message }),
     );
+    await letScreenDraw();
     if (result?.state === 'finished') leave();
     else if (result) noteRefusal(result);
   }

@@ -21,6 +21,12 @@ export interface JobOptions {
   onProgress?(progress: Progress): void;
 }
 
+const wait = (ms: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, ms));
+
+/** Lets the screen show what has just changed before more work takes the thread. */
+export const letScreenDraw = () => wait(0);
+
 /** Passes a job's progress on at the start of each stage, and then only now and then. */
 export function atDrawingPace<Report extends Progress>(
   draw: (progress: Report) => void,
@@ -43,11 +49,8 @@ export function createPacer(signal?: AbortSignal) {
   return function pace(): Promise<void> | undefined {
     if (signal?.aborted) throw new Problem('cancelled');
     if (Date.now() < sliceEnd) return undefined;
-    return new Promise(resolve => {
-      setTimeout(() => {
-        sliceEnd = Date.now() + SLICE_MS;
-        resolve();
-      }, 0);
+    return letScreenDraw().then(() => {
+      sliceEnd = Date.now() + SLICE_MS;
     });
   };
 }
@@ -57,7 +60,7 @@ export async function letScreenSettle() {
   let onTime = 0;
   for (let tries = 0; onTime < 2 && tries < MOST_SETTLING_TRIES; tries++) {
     const start = Date.now();
-    await new Promise(resolve => setTimeout(resolve, SLICE_MS));
+    await wait(SLICE_MS);
     onTime = Date.now() - start < 2 * SLICE_MS ? onTime + 1 : 0;
   }
 }

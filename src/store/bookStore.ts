@@ -8,13 +8,15 @@ export interface BookState {
   /** Only a `ready` book is whole. A failed read keeps the last contacts. */
   status: 'loading' | 'ready' | 'failed';
   /**
-   * In the phone's order. A contact that has not changed stays the same object
-   * from one read to the next, so what is derived from it can sit in a WeakMap.
+   * A contact or a list that has not changed stays the same object from one
+   * read to the next, so what is derived from it can sit in a WeakMap.
    */
   contacts: readonly Contact[];
   byId: ReadonlyMap<string, Contact>;
   containers: readonly Container[];
   notesAvailable: boolean;
+  /** How many whole reads have finished, whether or not they found a change. */
+  reads: number;
 }
 
 /** The address book as it was last read. */
@@ -25,6 +27,7 @@ export const createBookStore = () =>
     byId: new Map(),
     containers: [],
     notesAvailable: true,
+    reads: 0,
   }));
 
 export const canRead = (access: Access | undefined) =>

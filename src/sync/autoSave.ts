@@ -76,7 +76,9 @@ export function startAutoSave(core: Core, backgroundTask: () => Promise<void>) {
   }
 
   function onBook(now: BookState, before: BookState) {
-    if (now.status !== 'ready' || now.contacts === before.contacts) return;
+    const wasRead =
+      now.reads > before.reads || now.contacts !== before.contacts;
+    if (now.status !== 'ready' || !wasRead) return;
     if (!core.writeLock.isLocked()) return onChange(SETTLE_MS);
     const gone = before.contacts.filter(({ id }) => !now.byId.has(id));
     if (gone.length > 0) expectGone(core, gone).catch(report);

@@ -1,4 +1,4 @@
-import { atDrawingPace } from '../../services/pacing';
+import { atDrawingPace, letScreenDraw } from '../../services/pacing';
 import type { BackupProgress } from '../../store/backupState';
 import type { Core } from '../../store/core';
 import { settleBatches } from '../batches/journals';
@@ -14,6 +14,7 @@ export async function backUpNow(core: Core) {
   );
   onProgress({ stage: 'reading', done: 0, total: 0 });
   try {
+    await letScreenDraw();
     await settleBatches(core);
     const { signal } = abort;
     return await backUp(core, { kind: 'manual', signal, onProgress });

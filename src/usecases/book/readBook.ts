@@ -37,6 +37,11 @@ function knownOrLinked(known: Contact | undefined, linked: ContactRecord[]) {
   return known && isEqual(known.records, fresh.records) ? known : fresh;
 }
 
+const holdsJust = ({ status, byId }: BookState, read: readonly Contact[]) =>
+  status === 'ready' &&
+  byId.size === read.length &&
+  read.every(contact => byId.get(contact.id) === contact);
+
 /** Shows some contacts while the first read is still under way. */
 function showEarly({ book }: Core, records: ContactRecord[]) {
   book.setState(({ contacts, byId }) =>
@@ -92,13 +97,26 @@ export const readBook = (
         throw new Problem('noAccess');
       }
       book.setState({ access });
+      const known = book.getState();
+      const containers = await addressBook.listContainers();
       book.setState({
-        containers: await addressBook.listContainers(),
+        containers: isEqual(containers, known.containers)
+          ? known.containers
+          : containers,
         notesAvailable: await addressBook.canAccessNotes(),
       });
-      const read = listing(await readContacts(core, job));
-      await followPeople(core, read.byId, access === 'granted');
-      book.setState({ ...read, status: 'ready' });
+      const read = await readContacts(core, job);
+      const pace = createPacer();
+      const { contacts, byId } = holdsJust(known, read) ? known : listing(read);
+      await followPeople(core, byId, access === 'granted');
+      // The screens redraw in the same turn as this change.
+      await pace();
+      book.setState({
+        contacts,
+        byId,
+        status: 'ready',
+        reads: known.reads + 1,
+      });
       return book.getState();
     } catch (error) {
       if (!isProblem(error, 'cancelled') && !isProblem(error, 'noAccess')) {

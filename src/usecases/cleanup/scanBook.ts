@@ -12,17 +12,14 @@ import { followDecisions } from './differentPeople';
 export const contactsIn = ({ byId }: BookState, ids: readonly string[]) =>
   ids.flatMap(id => byId.get(id) ?? []);
 
-/** Each read makes new lists, but a contact that has not changed stays the same object. */
 export const isSameInput = (
   { book: a, decisions }: ScanInput,
   { book: b, decisions: others }: ScanInput,
 ) =>
   decisions === others &&
   a.notesAvailable === b.notesAvailable &&
-  JSON.stringify(a.containers) === JSON.stringify(b.containers) &&
-  (a.contacts === b.contacts ||
-    (a.contacts.length === b.contacts.length &&
-      a.contacts.every(contact => b.byId.get(contact.id) === contact)));
+  a.containers === b.containers &&
+  a.contacts === b.contacts;
 
 /** Without notes, a clear item needs a look if its merge could remove no card. */
 function* allowForNoNotes(items: readonly ReviewItem[], book: BookState) {

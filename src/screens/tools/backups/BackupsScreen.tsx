@@ -19,32 +19,35 @@ import { BackupSheet } from './BackupSheet';
 import { BackupStatusCard } from './BackupStatusCard';
 import { HistoryCard } from './HistoryCard';
 
-function Header() {
+function HistoryHeading() {
   const { t } = useTranslation();
   const format = useFormats();
   const backups = useBackups();
+  if (backups.length === 0) return null;
   const bytes = backups.reduce((sum, backup) => sum + backup.sizeBytes, 0);
   return (
-    <Stack gap={space.md} style={styles.header}>
-      <BackupStatusCard />
-      <OfflineBanner />
-      <BackupOptions />
-      {backups.length > 0 && (
-        <Stack row wrap style={styles.history}>
-          <Text role="heading" preset="heading">
-            {t('backups.history')}
-          </Text>
-          <Text preset="detail" color="muted">
-            {t('backups.spaceUsed', {
-              count: backups.length,
-              size: format.size(bytes),
-            })}
-          </Text>
-        </Stack>
-      )}
+    <Stack row wrap style={styles.history}>
+      <Text role="heading" preset="heading">
+        {t('backups.history')}
+      </Text>
+      <Text preset="detail" color="muted">
+        {t('backups.spaceUsed', {
+          count: backups.length,
+          size: format.size(bytes),
+        })}
+      </Text>
     </Stack>
   );
 }
+
+const Header = () => (
+  <Stack gap={space.md} style={styles.header}>
+    <BackupStatusCard />
+    <OfflineBanner />
+    <BackupOptions />
+    <HistoryHeading />
+  </Stack>
+);
 
 function Footer() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/ui';
-import { useCore } from '../../../hooks/useCore';
+import { useBook, useCore } from '../../../hooks/useCore';
 import type { RestoreReview } from '../../../hooks/useRestoreReview';
 
 /** Says what the restore will do, or closes the screen if that is nothing. */
@@ -13,6 +13,7 @@ export function MainButton({ review }: { review: RestoreReview }) {
   const hasGroup = useStore(useCore().groups, groups =>
     groups.some(({ name }) => name === review.file.groupName),
   );
+  const isOutdated = useBook(book => book.contacts !== review.preview.contacts);
 
   function label() {
     if (purpose === 'group') {
@@ -32,6 +33,6 @@ export function MainButton({ review }: { review: RestoreReview }) {
   return count + marked.length === 0 ? (
     <Button variant="soft" label={t('common.done')} onPress={review.leave} />
   ) : (
-    <Button label={label()} busy={!review.isCurrent} onPress={review.start} />
+    <Button label={label()} busy={isOutdated} onPress={review.start} />
   );
 }

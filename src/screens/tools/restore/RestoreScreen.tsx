@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { displayName } from '../../../../app.json';
 import {
   Button,
+  Deferred,
   EmptyState,
   ProgressState,
   Screen,
@@ -58,15 +59,14 @@ const Review = memo(function Review(previewed: Previewed) {
 function Restore({ source }: { source: RestoreSource }) {
   const { t } = useTranslation();
   const { purpose } = source;
-  const { file, preview, isCurrent, progress, failed } =
-    useRestorePreview(source);
+  const { file, preview, progress, failed } = useRestorePreview(source);
   const pickAnother = useImportFile(
     purpose === 'group' ? purpose : 'import',
     'replace',
   );
   const isEmpty = file?.cards.length === 0;
   if (file && preview && !failed && !isEmpty) {
-    return <Review {...{ source, file, preview, isCurrent }} />;
+    return <Review {...{ source, file, preview }} />;
   }
 
   const anotherFile = purpose !== 'restore' && (
@@ -115,5 +115,9 @@ export function RestoreScreen({ route, navigation }: ScreenProps<'Restore'>) {
     () => navigation.addListener('beforeRemove', () => discardCopy(core, file)),
     [core, file, navigation],
   );
-  return <Restore key={`${file.path} ${positions}`} source={route.params} />;
+  return (
+    <Deferred>
+      <Restore key={`${file.path} ${positions}`} source={route.params} />
+    </Deferred>
+  );
 }
