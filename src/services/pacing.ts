@@ -4,6 +4,8 @@ import { Problem } from '../domain/problem';
 const SLICE_MS = 24;
 // The tap that starts a job is drawn in the same turn as its first slice.
 const FIRST_SLICE_MS = 4;
+// A slice that has run over must not pass for an idle thread, and get more time.
+const LONGEST_OVERRUN_MS = 250;
 // A step can take under a millisecond, and drawing each would cost more than it does.
 const REDRAW_MS = 100;
 const MOST_SETTLING_TRIES = 8;
@@ -44,7 +46,7 @@ export function atDrawingPace<Report extends Progress>(
  * the screen draw when a slice is used up, and throws `cancelled` after an abort.
  */
 export function createPacer(signal?: AbortSignal) {
-  const isThreadIdle = Math.abs(Date.now() - sliceEnd) > SLICE_MS;
+  const isThreadIdle = Math.abs(Date.now() - sliceEnd) > LONGEST_OVERRUN_MS;
   if (isThreadIdle) sliceEnd = Date.now() + FIRST_SLICE_MS;
   return function pace(): Promise<void> | undefined {
     if (signal?.aborted) throw new Problem('cancelled');

@@ -17,7 +17,6 @@ const INKS = {
   secondary: 'text',
   plain: 'accent',
   danger: 'inverse',
-  dangerSoft: 'danger',
 } satisfies Record<string, ColorName>;
 
 export type ButtonVariant = keyof typeof INKS;
@@ -122,5 +121,4 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   secondary: { backgroundColor: colors.inset },
   plain: {},
   danger: { backgroundColor: colors.danger },
-  dangerSoft: { backgroundColor: tones.danger.ground },
 }));

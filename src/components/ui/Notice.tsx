@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 10,
   },
   link: { textDecorationLine: 'underline' },
 });

@@ -9,8 +9,13 @@ import { makeStyles, space } from '../../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
+/** About where the name under a large picture leaves the screen. */
+const SCROLLED_AWAY = 160;
+
 interface ScreenProps {
   title?: string;
+  /** For content with a heading of its own, once that has scrolled away. */
+  scrolledTitle?: string;
   /** Buttons at the end of the header. */
   actions?: ReactNode;
   /** Pads the content and lets it scroll. Leave it out around a List. */
@@ -23,6 +28,7 @@ interface ScreenProps {
 /** A header and its content: a large title on a tab, else a title with Back. */
 export function Screen({
   title,
+  scrolledTitle,
   actions,
   scroll,
   footer,
@@ -35,6 +41,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isTab = tabBarHeight !== undefined;
 
+  const [isScrolled, setScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const setToastClearance = useContext(ToastClearanceContext);
   const clearance =
@@ -73,6 +80,16 @@ export function Screen({
               {title}
             </Text>
           )}
+          {isScrolled && (
+            <Text
+              aria-hidden
+              preset="strong"
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={1}
+            >
+              {scrolledTitle}
+            </Text>
+          )}
         </View>
         {actions}
       </View>
@@ -80,6 +97,13 @@ export function Screen({
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            scrollEventThrottle={50}
+            onScroll={
+              scrolledTitle === undefined
+                ? undefined
+                : ({ nativeEvent }) =>
+                    setScrolled(nativeEvent.contentOffset.y > SCROLLED_AWAY)
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -5,24 +5,12 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountSheetContext } from '../../context/feedback';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useToast } from '../../hooks/useFeedback';
 import { GUTTER, makeStyles, radius, space } from '../../theme';
 import { IconButton } from './Button';
@@ -75,7 +63,7 @@ export function Sheet(props: SheetProps) {
   const hideToast = useToast();
   const countSheet = useContext(CountSheetContext);
   const isUp = useRef(false);
-  const close = useEffectEvent(onClose);
+  useBackButton(visible, onClose);
 
   // While it slides away it keeps showing what it showed.
   const [shown, setShown] = useState(props);
@@ -89,15 +77,7 @@ export function Sheet(props: SheetProps) {
     countSheet(1);
     isUp.current = true;
     sheet?.present();
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            close();
-            return true;
-          })
-        : undefined;
     return () => {
-      back?.remove();
       countSheet(-1);
       if (!isUp.current) return;
       isUp.current = false;

@@ -103,10 +103,9 @@ export function TextField({
 interface SearchFieldProps {
   value: string;
   onChangeText(text: string): void;
-  placeholder?: string;
 }
 
-export function SearchField({ placeholder, ...props }: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Input
@@ -114,7 +113,7 @@ export function SearchField({ placeholder, ...props }: SearchFieldProps) {
       role="searchbox"
       icon="search-outline"
       aria-label={t('common.search')}
-      placeholder={placeholder ?? t('common.search')}
+      placeholder={t('common.search')}
       autoCapitalize="none"
       enterKeyHint="search"
       trailing={

@@ -44,7 +44,13 @@ function MatchRow({ contact, match, onCall }: MatchRowProps) {
     <ContactRow
       card={contact}
       match={match}
-      subtitle={number && format.ltr(number)}
+      subtitle={
+        number && (
+          <Text preset="detail" color="muted" numberOfLines={1}>
+            {format.ltr(number)}
+          </Text>
+        )
+      }
       trailing={favorite ? <FavoriteMark /> : null}
       onPress={() =>
         routes.navigate('ContactDetail', { contactId: contact.id })

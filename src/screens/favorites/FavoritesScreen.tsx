@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { BookNotice } from '../../components/BookNotice';
@@ -87,7 +87,9 @@ export function FavoritesScreen() {
         <BookNotice />
         {!systemStarsOffered && <SystemStarsOffer starredIds={ids} />}
         {waiting ? (
-          <Skeleton rows={4} />
+          <View style={styles.unpadded}>
+            <Skeleton rows={4} />
+          </View>
         ) : people.length === 0 ? (
           <EmptyState
             icon="star"
@@ -154,4 +156,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingTop: space.xs,
   },
+  unpadded: { marginHorizontal: -space.md },
 });

@@ -61,6 +61,7 @@ function Portrait({ contact }: { contact: Contact }) {
 
 function ContactDetail({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
+  const format = useFormats();
   const core = useCore();
   const routes = useRoutes();
   const attempt = useAttempt();
@@ -74,6 +75,7 @@ function ContactDetail({ contact }: { contact: Contact }) {
   return (
     <Screen
       scroll
+      scrolledTitle={format.name(contact)}
       actions={
         <>
           <IconButton

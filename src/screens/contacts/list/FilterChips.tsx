@@ -29,20 +29,23 @@ const Chips = memo(function Chips({
 }: ChipsProps) {
   const { t } = useTranslation();
   const titleOf = useTitles();
-  const sheetChip = (name: SheetName, value: string | undefined) => (
-    <Chip
-      role="button"
-      aria-checked={undefined}
-      aria-label={
-        value && t('filters.chosen', { filter: titleOf(name), value })
-      }
-      aria-expanded={open === name}
-      label={value ?? titleOf(name)}
-      selected={value !== undefined}
-      trailingIcon="chevron-down"
-      onPress={() => onOpen(name)}
-    />
-  );
+  function sheetChip(name: SheetName, value: string | undefined) {
+    const filter = titleOf(name);
+    const inFull = value && t('filters.chosen', { filter, value });
+    return (
+      <Chip
+        role="button"
+        aria-checked={undefined}
+        aria-label={inFull}
+        aria-expanded={open === name}
+        // Beside the birthday chip, "Today" alone would read as a birthday.
+        label={(name === 'created' ? inFull : value) ?? filter}
+        selected={value !== undefined}
+        trailingIcon="chevron-down"
+        onPress={() => onOpen(name)}
+      />
+    );
+  }
 
   return (
     <ChipLine>

@@ -1,15 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconBadge, Panel, ProgressBar } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useCore } from '../../../hooks/useCore';
+import { useHasLasted } from '../../../hooks/useHasLasted';
 import { makeStyles, radius, space } from '../../../theme';
 import { KIND_ICONS } from './kindIcons';
-
-// A batch that is over sooner would only make the screen flash.
-const SHOW_AFTER_MS = 200;
 
 /** Keeps taps and Back from the screen below while a batch runs. */
 export function BatchProgressCover() {
@@ -17,22 +16,12 @@ export function BatchProgressCover() {
   const styles = useStyles();
   const { job = 'undo', progress } =
     useStore(useCore().batches.display, state => state.running) ?? {};
-  const [isShown, setShown] = useState(false);
+  const isShown = useHasLasted();
   const label = t(progress?.stage ? 'batch.backingUp' : `batch.running.${job}`);
   useAnnouncement(isShown && label);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    const timer = setTimeout(() => setShown(true), SHOW_AFTER_MS);
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => true)
-        : undefined;
-    return () => {
-      clearTimeout(timer);
-      back?.remove();
-    };
-  }, []);
+  useBackButton(true);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
