@@ -12,6 +12,8 @@ export interface FieldValue {
   text: string;
   /** A number or an address, which reads left to right in any language. */
   ltr: boolean;
+  /** The page of a website or a social profile. */
+  url?: string;
 }
 
 const LEFT_TO_RIGHT = new Set<CardField>([
@@ -70,9 +72,10 @@ export function describeField(
     ltr: LEFT_TO_RIGHT.has(field),
   });
   if (isList(field)) {
-    return card[field].map(value =>
-      described(listText(field, value, format), labelOf(value, format)),
-    );
+    return card[field].map(value => ({
+      ...described(listText(field, value, format), labelOf(value, format)),
+      url: 'url' in value ? value.url : undefined,
+    }));
   }
   const value = card[field];
   if (value === undefined) return [];

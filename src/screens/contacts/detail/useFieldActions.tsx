@@ -16,20 +16,14 @@ export function useFieldActions(contact: Contact) {
   const toast = useToast();
   const { start, openUrl } = useContactActions();
 
-  function tapOn({ field, text }: FieldValue) {
+  function tapOn({ field, text, url }: FieldValue) {
     if (field === 'phones' && dialString(text))
       return () => start('call', text);
     if (field === 'emails' && mailAddress(text))
       return () => start('email', text);
     if (field === 'addresses')
       return () => openUrl(mapUrl(text, device.platform));
-    const profile = contact.socialProfiles.find(
-      ({ username, url }) => (username || url) === text,
-    );
-    const page =
-      field === 'urls'
-        ? webUrl(text)
-        : field === 'socialProfiles' && webUrl(profile?.url ?? '');
+    const page = url && webUrl(url);
     return page ? () => openUrl(page) : undefined;
   }
 

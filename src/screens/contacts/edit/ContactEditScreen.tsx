@@ -13,6 +13,7 @@ import {
   formOf,
   type ContactForm,
 } from '../../../domain/editing/contactForm';
+import { holdsWholeCards } from '../../../domain/merging/choosePrimary';
 import { Problem } from '../../../domain/problem';
 import { useContact } from '../../../hooks/useContact';
 import { useBook, useCore } from '../../../hooks/useCore';
@@ -50,14 +51,9 @@ export function ContactEditScreen({
   const toast = useToast();
   const contact = useContact(contactId);
 
-  // A SIM keeps little more than a name and a number.
-  const accounts = useBook(book => book.containers).filter(
-    ({ readOnly, isSim }) => !readOnly && !isSim,
-  );
-  const [
-    account = accounts.find(({ isDefault }) => isDefault) ?? accounts.at(0),
-    setAccount,
-  ] = useState<Container>();
+  const accounts = useBook(book => book.containers).filter(holdsWholeCards);
+  const [account = accounts.find(({ isDefault }) => isDefault), setAccount] =
+    useState<Container>();
 
   const [initial] = useState(() => startingForm(contact, phone));
   const form = useForm({
@@ -125,10 +121,11 @@ export function ContactEditScreen({
     >
       <FormProvider {...form}>
         <Panel>
-          {FORM_TEXTS.map(name => (
+          {FORM_TEXTS.map((name, index) => (
             <FormField
               key={name}
               name={name}
+              next={FORM_TEXTS.at(index + 1)}
               label={t(`fields.${name}`)}
               autoCapitalize="words"
             />
@@ -152,6 +149,7 @@ export function ContactEditScreen({
               icon="list-outline"
               title={t('edit.moreFields')}
               subtitle={t('edit.moreFieldsHint')}
+              disabled={isSubmitting}
               onPress={() =>
                 submit(() => core.services.addressBook.openSystemForm(contact))
               }

@@ -1,4 +1,8 @@
-import { useController, type FieldPathByValue } from 'react-hook-form';
+import {
+  useController,
+  useFormContext,
+  type FieldPathByValue,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../../components/ui';
 import type {
@@ -16,10 +20,14 @@ export function useFormField(name: TextPath) {
   return { ...field, error: code && t(`edit.errors.${code}`) };
 }
 
-export function FormField({
-  name,
-  ...props
-}: TextFieldProps & { name: TextPath }) {
+type FormFieldProps = TextFieldProps & {
+  name: TextPath;
+  /** The field that the keyboard's return key leads to. */
+  next?: TextPath;
+};
+
+export function FormField({ name, next, ...props }: FormFieldProps) {
+  const { setFocus } = useFormContext<ContactForm>();
   const { ref, value, error, onChange, onBlur } = useFormField(name);
   return (
     <TextField
@@ -28,6 +36,11 @@ export function FormField({
       error={error}
       onChangeText={onChange}
       onBlur={onBlur}
+      {...(next && {
+        enterKeyHint: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => setFocus(next),
+      })}
       {...props}
     />
   );

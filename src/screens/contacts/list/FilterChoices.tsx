@@ -110,7 +110,7 @@ export function ValueChoices({
       {found.length > limit && (
         <Button
           variant="secondary"
-          label={t('filters.showMore')}
+          label={t('common.showMore')}
           onPress={() => setLimit(limit + VALUES_AT_A_TIME)}
         />
       )}
