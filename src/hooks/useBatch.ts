@@ -95,6 +95,7 @@ export function useUndo() {
           title: t('batch.editedTitle', { count: cards.length }),
           message: [...lines, '', t('batch.editedMessage')].join('\n'),
           confirm: t('batch.undoAnyway'),
+          decline: t('batch.leave'),
         });
       }
       const result = await runJob('undo', onProgress =>

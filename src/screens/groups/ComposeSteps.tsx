@@ -44,7 +44,7 @@ function SkippedMembers({
         {skipped.length > shown && (
           <Button
             variant="plain"
-            label={t('compose.showMore')}
+            label={t('common.showMore')}
             onPress={() => setShown(shown * 2)}
           />
         )}

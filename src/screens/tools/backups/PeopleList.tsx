@@ -37,7 +37,7 @@ export function PeopleList({ shown, people, fateOf, onOpen }: PeopleListProps) {
         trailing={
           part && part !== shown ? (
             <View>
-              <Badge tone={TONES[part]} label={t(`backup.parts.${part}`)} />
+              <Badge tone={TONES[part]} label={t(`backup.badges.${part}`)} />
             </View>
           ) : undefined
         }

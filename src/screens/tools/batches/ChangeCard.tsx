@@ -35,6 +35,8 @@ export function ChangeCard({ batch }: { batch: BatchSummary }) {
       title: t('recentChanges.confirmTitle'),
       message: t(`recentChanges.effects.${kind}`),
       confirm: t('common.undo'),
+      // In several languages "Cancel" also means "Undo".
+      decline: t('batch.leave'),
     });
     if (confirmed) await undo(id);
   }
@@ -65,7 +67,6 @@ export function ChangeCard({ batch }: { batch: BatchSummary }) {
         <Text preset="detail" color="muted">
           {when}
         </Text>
-
         {isUndone ? (
           <Badge icon={KIND_ICONS.undo} label={t('recentChanges.undone')} />
         ) : (
