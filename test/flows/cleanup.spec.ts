@@ -7,11 +7,12 @@ const ANAS = [
   person('Ana Ruiz', { mobile: '+34 600 111 222' }),
   person('A Ruiz', { mobile: '600111222' }),
 ];
+const SMITHS = ['John Smith', 'Jon Smith'].map(name =>
+  person(name, { mobile: '555 010 0123' }),
+);
 const THREE_SETS = [
   ...ANAS,
-  ...['John Smith', 'Jon Smith'].map(name =>
-    person(name, { mobile: '555 010 0123' }),
-  ),
+  ...SMITHS,
   ...['Tom Berg', 'Tom Berg'].map(name =>
     person(name, { email: 'tom@example.com' }),
   ),
@@ -163,4 +164,35 @@ test('a failed write says how far it got, and offers to restore', async ({
   await phone.tap('Restore');
   await phone.see('Change undone');
   expect(await phone.contacts()).toEqual(before);
+});
+
+test('each way to merge writes the note in the app’s language', async ({
+  phone,
+}) => {
+  const { t, tap } = phone;
+  const bergs = ['Tom Berg', 'Tom Burg'].map(name => person(name));
+  await phone.open({
+    contacts: [...SMITHS, ...ROMANS, ...bergs],
+    settings: { language: 'es' },
+  });
+  await phone.tab('Tools');
+  await tap(t('cleanup.title'));
+  await tap(t('mergeAll.title'));
+  await confirm(phone, await t('mergeAll.confirmClear', { count: 1 }));
+
+  await tap(`1 ${await t('cleanup.lists.phone')}`);
+  await tap('Mark Roman');
+  await tap(t('mergePreview.merge'));
+  await tap(t('common.done'));
+
+  await tap(t('mergeAll.title'));
+  await confirm(phone, await t('mergeAll.every'));
+  await tap(t('mergeAll.confirm', { count: 1 }));
+  await expect
+    .poll(async () => (await phone.contacts()).map(({ note }) => note))
+    .toEqual([
+      'Otro nombre: Jon Smith',
+      'Otro nombre: Mary Roman',
+      'Otro nombre: Tom Burg',
+    ]);
 });

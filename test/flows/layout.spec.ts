@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../../src/i18n/languages';
+import { accessibilityFaults } from '../support/accessibilityFaults';
 import { expect, test } from '../support/fixtures';
 import { layoutFaults, SMALL_PHONE } from '../support/layoutFaults';
 import { person } from '../support/people';
@@ -38,7 +39,10 @@ test('the tabs and a contact fit a small phone in every language', async ({
   }
 });
 
-test('the layout check names each kind of fault', async ({ phone, page }) => {
+test('the checks of a scene name each kind of fault', async ({
+  phone,
+  page,
+}) => {
   await phone.open({ contacts });
   await page.evaluate(() =>
     document.body.insertAdjacentHTML(
@@ -58,4 +62,20 @@ test('the layout check names each kind of fault', async ({ phone, page }) => {
     'cut off: Groups',
     'only 30 × 44: Close',
   ]);
+
+  await page.evaluate(() =>
+    document.body.insertAdjacentHTML(
+      'beforeend',
+      `<div style="position: fixed; top: 50%; background: white">
+        <p style="color: silver">Too pale</p>
+        <button></button>
+      </div>`,
+    ),
+  );
+  const rules = async (onlyColours: boolean) =>
+    (await accessibilityFaults(page, onlyColours)).map(
+      fault => fault.split(':')[0],
+    );
+  expect(await rules(false)).toEqual(['button-name', 'color-contrast']);
+  expect(await rules(true)).toEqual(['color-contrast']);
 });

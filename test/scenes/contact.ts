@@ -25,6 +25,7 @@ scene('contact detail and edit', async (phone, capture) => {
   await capture('contact-edit');
   await page.getByLabel(await t('edit.day'), { exact: true }).fill('31');
   await tap(t('common.save'));
+  await page.getByText(await t('edit.moreFieldsHint')).hover();
   await capture('contact-edit-error');
   await tap(t('labels.workFax'));
   await capture('contact-edit-label');

@@ -61,4 +61,8 @@ scene('contacts that are missing', async (phone, capture) => {
   });
   await phone.see(phone.t('contacts.empty'));
   await capture('contacts-empty');
+  await phone.tap(phone.t('contacts.add'));
+  await capture('contact-new');
+  await phone.tap(phone.t('edit.month'));
+  await capture('contact-new-month');
 });
