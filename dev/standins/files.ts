@@ -1,32 +1,48 @@
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { v4 as uuid } from 'uuid';
 import { Problem } from '../../src/domain/problem';
 import type { Files } from '../../src/services/Files';
 import type { Disk } from './disk';
 
-interface Chunk {
-  key: string;
+interface StoredFile {
+  id: string;
   size: number;
 }
 
-const INDEX_KEY = 'files';
+const INDEX_KEY = 'files/index';
+const BLOCK_BYTES = 32 * 1024;
 export const ROOMY_PHONE_BYTES = 20e9;
 
-const sizeOf = (chunks: readonly Chunk[]) =>
-  chunks.reduce((sum, chunk) => sum + chunk.size, 0);
+/** The blocks that hold a stretch of a file. */
+function blocksOf({ id }: StoredFile, from: number, to: number) {
+  const blocks = [];
+  for (let at = from; at < to;) {
+    const start = at - (at % BLOCK_BYTES);
+    const end = Math.min(start + BLOCK_BYTES, to);
+    blocks.push({ key: `files/${id}/${start}`, start, at, end });
+    at = end;
+  }
+  return blocks;
+}
 
 export type StandInFiles = ReturnType<typeof createStandInFiles>;
 
-/** Each write is a chunk on the disk, so a large file takes no room on the heap. */
+/**
+ * Files lie in blocks on the disk, so a large one takes no room on the heap, and
+ * an append takes as long at its end as at its start.
+ */
 export function createStandInFiles(disk: Disk) {
   const opened = disk
-    .get<[string, Chunk[]][]>(INDEX_KEY)
+    .get<[string, StoredFile][]>(INDEX_KEY)
     .then(entries => new Map(entries));
   let free = ROOMY_PHONE_BYTES;
 
-  async function chunksOf(path: string) {
-    const chunks = (await opened).get(path);
-    if (!chunks) throw new Error(`ENOENT: ${path}`);
-    return chunks;
+  const readBlock = async (key: string) => (await disk.get<Uint8Array>(key))!;
+
+  async function fileAt(path: string) {
+    const file = (await opened).get(path);
+    if (!file) throw new Error(`ENOENT: ${path}`);
+    return file;
   }
 
   async function mustBeNew(path: string) {
@@ -36,15 +52,20 @@ export function createStandInFiles(disk: Disk) {
   /** Like a real disk, it keeps the part that fitted. */
   async function appendBytes(path: string, bytes: Uint8Array) {
     const index = await opened;
-    const kept = bytes.length > free ? bytes.slice(0, free) : bytes;
-    const chunk = { key: `chunk/${uuid()}`, size: kept.length };
-    free -= chunk.size;
-    index.set(path, [...(index.get(path) ?? []), chunk]);
-    await disk.setMany([
-      [chunk.key, kept],
-      [INDEX_KEY, [...index]],
-    ]);
-    if (kept !== bytes) throw new Problem('diskFull');
+    const file = index.get(path) ?? { id: uuid(), size: 0 };
+    const fitting = Math.min(bytes.length, free);
+    const size = file.size + fitting;
+    free -= fitting;
+    const entries: [string, unknown][] = [];
+    for (const { key, start, at, end } of blocksOf(file, file.size, size)) {
+      const block = new Uint8Array(end - start);
+      if (at > start) block.set(await readBlock(key));
+      block.set(bytes.subarray(at - file.size, end - file.size), at - start);
+      entries.push([key, block]);
+    }
+    index.set(path, { ...file, size });
+    await disk.setMany([...entries, [INDEX_KEY, [...index]]]);
+    if (fitting < bytes.length) throw new Problem('diskFull');
   }
 
   const files: Files = {
@@ -56,56 +77,47 @@ export function createStandInFiles(disk: Disk) {
     list: async dir =>
       [...(await opened)]
         .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === dir)
-        .map(([path, chunks]) => ({
+        .map(([path, { size }]) => ({
           name: path.slice(dir.length + 1),
           path,
-          sizeBytes: sizeOf(chunks),
+          sizeBytes: size,
         })),
 
-    async size(path) {
-      const chunks = (await opened).get(path);
-      return chunks && sizeOf(chunks);
-    },
+    size: async path => (await opened).get(path)?.size,
 
     async writeText(path, text) {
       await files.remove(path);
       await files.appendText(path, text);
     },
 
-    appendText: (path, text) =>
-      appendBytes(path, new TextEncoder().encode(text)),
+    appendText: (path, text) => appendBytes(path, utf8fromStringLoose(text)),
 
     readText: async path =>
-      new TextDecoder().decode(await files.readBytes(path, 0, Infinity)),
+      utf8toStringLoose(await files.readBytes(path, 0, Infinity)),
 
     async readBytes(path, offset, length) {
-      const chunks = await chunksOf(path);
-      const end = Math.min(offset + length, sizeOf(chunks));
-      const bytes = new Uint8Array(Math.max(0, end - offset));
-      let start = 0;
-      for (const { key, size } of chunks) {
-        if (start < end && start + size > offset) {
-          const chunk = (await disk.get<Uint8Array>(key))!;
-          const from = Math.max(0, offset - start);
-          bytes.set(chunk.subarray(from, end - start), start + from - offset);
-        }
-        start += size;
-      }
+      const file = await fileAt(path);
+      const last = Math.min(offset + length, file.size);
+      const bytes = new Uint8Array(Math.max(0, last - offset));
+      await Promise.all(
+        blocksOf(file, offset, last).map(async ({ key, start, at, end }) => {
+          const block = await readBlock(key);
+          bytes.set(block.subarray(at - start, end - start), at - offset);
+        }),
+      );
       return bytes;
     },
 
     async move(from, to) {
       await mustBeNew(to);
       const index = await opened;
-      index.set(to, await chunksOf(from)).delete(from);
+      index.set(to, await fileAt(from)).delete(from);
       await disk.setMany([[INDEX_KEY, [...index]]]);
     },
 
     async copy(from, to) {
       await mustBeNew(to);
-      for (const { key } of await chunksOf(from)) {
-        await appendBytes(to, (await disk.get<Uint8Array>(key))!);
-      }
+      await appendBytes(to, await files.readBytes(from, 0, Infinity));
     },
 
     async remove(target) {
@@ -113,11 +125,15 @@ export function createStandInFiles(disk: Disk) {
       const removed = [...index].filter(
         ([path]) => path === target || path.startsWith(`${target}/`),
       );
-      const chunks = removed.flatMap(([, fileChunks]) => fileChunks);
-      for (const [path] of removed) index.delete(path);
-      free += sizeOf(chunks);
+      for (const [path, { size }] of removed) {
+        index.delete(path);
+        free += size;
+      }
       await disk.setMany([[INDEX_KEY, [...index]]]);
-      await disk.removeMany(chunks.map(chunk => chunk.key));
+      const blocks = removed.flatMap(([, file]) =>
+        blocksOf(file, 0, file.size),
+      );
+      await disk.removeMany(blocks.map(block => block.key));
     },
   };
 

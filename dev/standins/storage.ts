@@ -7,6 +7,11 @@ const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
 const diskKey = (key: string) => `storage/${key}`;
 
+// A UTF-16 unit takes at most 3 bytes, so most values need no encoding.
+const isOversized = (value: string) =>
+  value.length * 3 > ANDROID_ROW_BYTES &&
+  new TextEncoder().encode(value).length > ANDROID_ROW_BYTES;
+
 /** AsyncStorage with Android's flaw: an oversized value is written, then unreadable. */
 export function createStandInStorage(
   disk: Disk,
@@ -16,7 +21,7 @@ export function createStandInStorage(
 
   async function read(key: string) {
     const value = await disk.get<string>(diskKey(key));
-    if (value && new TextEncoder().encode(value).length > ANDROID_ROW_BYTES) {
+    if (value && isOversized(value)) {
       throw new Error('Row too big to fit into CursorWindow');
     }
     return [key, value ?? null] as const;
