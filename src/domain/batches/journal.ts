@@ -1,5 +1,10 @@
 import type { Marks } from '../contact/marks';
-import { refKeys, refName, refPrint } from '../contact/personRef';
+import {
+  refKeys,
+  refName,
+  refPrint,
+  type PersonRef,
+} from '../contact/personRef';
 import type { ContactRecord } from '../contact/types';
 import type { BatchSummary } from './plan';
 
@@ -82,6 +87,14 @@ export const traceOf = ({
   print: refPrint(card),
   photoPrint:
     card.photo?.kind === 'stored' ? card.photo.fingerprint : undefined,
+});
+
+export const refToTrace = ({ id, name, keys, print }: Trace): PersonRef => ({
+  contactId: id,
+  recordIds: [id],
+  name,
+  keys,
+  prints: [print],
 });
 
 export function differsFrom(trace: Trace, record: ContactRecord) {

@@ -14,6 +14,9 @@ export interface Marks {
   firstSeenAt?: number;
 }
 
+export const hasStarOrGroup = ({ favorite, groups }: Marks) =>
+  favorite !== undefined || groups.length > 0;
+
 /** The marks of one person who was several cards. The first card's choices win. */
 export function uniteMarks(all: readonly Marks[]): Marks {
   const stars = all.flatMap(marks => marks.favorite ?? []);

@@ -1,10 +1,12 @@
 import {
   differsFrom,
   formerRecords,
+  refToTrace,
   writtenBy,
   type Journal,
   type JournalStep,
   type Person,
+  type Trace,
 } from '../../domain/batches/journal';
 import type { Located } from '../../domain/batches/locate';
 import { valueKey } from '../../domain/contact/fingerprint';
@@ -14,7 +16,7 @@ import { mapPaced } from '../../services/pacing';
 import type { Core } from '../../store/core';
 import { followPeople } from '../marks/followPeople';
 import { readMarks } from '../marks/readMarks';
-import { writeMarks } from '../marks/writeMarks';
+import { writeMarks, type MarkedRef } from '../marks/writeMarks';
 
 /** Under limited access, a record that seems to be deleted may only be hidden. */
 const seesAll = (core: Core) => core.book.getState().access === 'granted';
@@ -28,6 +30,7 @@ function createAllotment(core: Core, located: Located) {
     for (const { id } of contact.records) byRecord.set(id, contact);
   }
   const allotted = new Map<Contact, Marks[]>();
+  const hidden: MarkedRef[] = [];
   const resetIds = new Set<string | undefined>();
 
   function holdersOf(records: readonly { id: string }[]) {
@@ -42,9 +45,13 @@ function createAllotment(core: Core, located: Located) {
 
   return {
     /** The first of the records that is on the phone gets the marks. */
-    give(records: readonly { id: string }[], marks?: Marks) {
+    give(records: readonly Trace[], marks?: Marks) {
       const [holder] = holdersOf(records);
-      if (marks) allotted.get(holder)?.push(marks);
+      if (!marks) return;
+      if (holder) allotted.get(holder)?.push(marks);
+      else if (records.length > 0 && !seesAll(core)) {
+        hidden.push({ ref: refToTrace(records[0]), marks });
+      }
     },
 
     /** These records' contacts keep no marks but those that they are given. */
@@ -69,7 +76,9 @@ function createAllotment(core: Core, located: Located) {
         ...add.map(({ contact }) => contact.id),
         ...people.map(person => person.contactId).filter(isGone),
       ];
-      if (clear.length > 0) await writeMarks(core, { add, clear });
+      if (clear.length + hidden.length > 0) {
+        await writeMarks(core, { add, hidden, clear });
+      }
       // Marks that stay must learn their card's new details before its id can change.
       await followPeople(core, byId, false);
     },

@@ -202,6 +202,16 @@ test('a hidden namesake keeps its star when a kill is followed by limited access
   expect(await recordsOn(phone)).toMatchObject([starred]);
 });
 
+test('a hidden survivor gets its star when a killed merge is followed by limited access', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('A Ruiz', { mobile, star: 0 }), ana],
+  });
+  const plan = merging([...everyone(core)].reverse());
+  await killedAtWrite(phone, 2, () => runBatch(core, plan));
+  await startWithLimitedAccess(phone);
+  expect(await recordsOn(phone)).toMatchObject([starred]);
+});
+
 test('after a kill, a new namesake is not taken for the deleted contact', async () => {
   const { core, phone } = await testPhone({
     contacts: [person('Mike', { note: 'Plumber' })],

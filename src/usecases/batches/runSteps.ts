@@ -13,6 +13,7 @@ import {
 } from '../../domain/batches/journal';
 import type { Exception, Step } from '../../domain/batches/plan';
 import { inheritedGroups } from '../../domain/batches/systemGroups';
+import { hasStarOrGroup } from '../../domain/contact/marks';
 import { Problem } from '../../domain/problem';
 import type { OpenJournal } from '../../repositories/journalFolder';
 import type { Core } from '../../store/core';
@@ -88,9 +89,9 @@ export async function createStepRunner(core: Core, open: OpenJournal) {
   /** Once its source is gone, only the journal can lead a star or group to a copy. */
   async function journalCopies(step: Step, readBack: readonly ReadBack[]) {
     const isCopy = step.writes.some(({ type }) => type === 'create');
-    const isMarked = step.contacts
-      .map(({ id }) => marksOf(id))
-      .some(({ favorite, groups }) => favorite || groups.length > 0);
+    const isMarked = step.contacts.some(({ id }) =>
+      hasStarOrGroup(marksOf(id)),
+    );
     if (!isCopy || !isMarked) return;
     const intent = journalStep(step);
     const writes = intent.writes.map((write, at) => ({

@@ -1,5 +1,5 @@
-import type { Marks } from '../../domain/contact/marks';
-import { refTo } from '../../domain/contact/personRef';
+import { hasStarOrGroup, type Marks } from '../../domain/contact/marks';
+import { refTo, type PersonRef } from '../../domain/contact/personRef';
 import type { Contact } from '../../domain/contact/types';
 import type { Favorite } from '../../repositories/favorites';
 import type { FirstSeen } from '../../repositories/firstSeen';
@@ -12,23 +12,29 @@ export interface MarkedContact {
   marks: Marks;
 }
 
+export interface MarkedRef {
+  ref: PersonRef;
+  marks: Marks;
+}
+
 interface Change {
   add: readonly MarkedContact[];
+  listed: readonly MarkedRef[];
   cleared: ReadonlySet<string>;
 }
 
-function withStars(favorites: Favorite[], { add, cleared }: Change) {
+function withStars(favorites: Favorite[], { listed, cleared }: Change) {
   const stars = new Map(favorites.map(star => [star.contactId, star]));
   for (const id of cleared) stars.delete(id);
-  for (const { contact, marks } of add) {
-    if (marks.favorite && !stars.has(contact.id)) {
-      stars.set(contact.id, { ...refTo(contact), ...marks.favorite });
+  for (const { ref, marks } of listed) {
+    if (marks.favorite && !stars.has(ref.contactId)) {
+      stars.set(ref.contactId, { ...ref, ...marks.favorite });
     }
   }
   return [...stars.values()].sort((a, b) => a.order - b.order);
 }
 
-function withMembers(groups: Group[], { add, cleared }: Change, now: Date) {
+function withMembers(groups: Group[], { listed, cleared }: Change, now: Date) {
   const draftOf = (group: Group) => {
     const kept = group.members.filter(ref => !cleared.has(ref.contactId));
     return { group, members: new Map(kept.map(ref => [ref.contactId, ref])) };
@@ -37,7 +43,7 @@ function withMembers(groups: Group[], { add, cleared }: Change, now: Date) {
   const byId = new Map(drafts.map(draft => [draft.group.id, draft]));
   const byName = new Map(drafts.map(draft => [draft.group.name, draft]));
 
-  for (const { contact, marks } of add) {
+  for (const { ref, marks } of listed) {
     for (const { id = '', name: given } of marks.groups) {
       const name = asGroupName(given);
       let draft = byId.get(id) ?? byName.get(name);
@@ -46,7 +52,7 @@ function withMembers(groups: Group[], { add, cleared }: Change, now: Date) {
         drafts.push(draft);
         byName.set(name, draft);
       }
-      draft?.members.set(contact.id, refTo(contact));
+      draft?.members.set(ref.contactId, ref);
     }
   }
   return drafts.map(({ group, members }) =>
@@ -76,13 +82,26 @@ function withSightings(firstSeen: FirstSeen, { add, cleared }: Change) {
 
 /**
  * Takes every mark off the contact ids in `clear`, then gives each contact in
- * `add` its marks, beside any it has. Repeating a call changes nothing more.
+ * `add` its marks, beside any it has. Those in `hidden` get theirs once a read
+ * finds them. Repeating a call changes nothing more.
  */
 export async function writeMarks(
   core: Core,
-  marks: { add?: readonly MarkedContact[]; clear?: Iterable<string> },
+  {
+    add,
+    hidden = [],
+    clear,
+  }: {
+    add: readonly MarkedContact[];
+    hidden?: readonly MarkedRef[];
+    clear?: Iterable<string>;
+  },
 ) {
-  const change = { add: marks.add ?? [], cleared: new Set(marks.clear) };
+  const listed = add
+    .filter(({ marks }) => hasStarOrGroup(marks))
+    .map(({ contact, marks }) => ({ ref: refTo(contact), marks }))
+    .concat(hidden);
+  const change = { add, listed, cleared: new Set(clear) };
   const now = core.services.clock.now();
   await core.favorites.update(favorites => withStars(favorites, change));
   await core.groups.update(groups => withMembers(groups, change, now));
