@@ -138,10 +138,9 @@ function outcomeOf(
     // A record that cannot be seen may have been overwritten.
     if (!now) return before ? after : null;
     // The planned print stays, so that an edit since the interruption shows as one.
-    const seen = {
-      ...after,
-      photoPrint: after.photoPrint ?? traceOf(now).photoPrint,
-    };
+    // A photo that was never read back cannot be told from a later one.
+    const photoPrint = after.photoPrint ?? (now.card.photo && 'unread');
+    const seen = { ...after, photoPrint };
     if (!before) return usedIds.has(now.id) ? seen : { ...seen, id: now.id };
     const isWritten =
       onlyMarks ||

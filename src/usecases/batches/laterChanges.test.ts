@@ -242,23 +242,27 @@ test('a card that was overwritten before a kill, and then hidden, can be put bac
   expect(await recordsOn(phone)).toEqual(before);
 });
 
-test('a photo that was changed after a killed restore counts as an edit', async () => {
-  const { core, phone } = await testPhone();
-  const pictured = base64 => ({
-    ...ana.card,
-    photo: { kind: 'inline' as const, base64 },
-  });
-  const steps = [adding(pictured(TINY_JPEG), phone.contacts.accounts.cloud)];
-  await killedAtWrite(phone, 1, () =>
-    runBatch(core, { kind: 'restore', steps }),
-  );
-  const next = await startCore(phone);
-  const [{ id }] = await listBatches(next);
-  await phone.contacts.edit(everyone(next)[0].records[0].id, () =>
-    pictured('/9j/4AAA'),
-  );
-  await expectQuestion(next, id);
-});
+test.each(['before', 'after'])(
+  'a photo that is changed %s the app learns of a killed restore counts as an edit',
+  async when => {
+    const { core, phone } = await testPhone();
+    const pictured = base64 => ({
+      ...ana.card,
+      photo: { kind: 'inline' as const, base64 },
+    });
+    const steps = [adding(pictured(TINY_JPEG), phone.contacts.accounts.cloud)];
+    await killedAtWrite(phone, 1, () =>
+      runBatch(core, { kind: 'restore', steps }),
+    );
+    const next = await startCore(phone);
+    if (when === 'after') await listBatches(next);
+    await phone.contacts.edit(everyone(next)[0].records[0].id, () =>
+      pictured('/9j/4AAA'),
+    );
+    const [{ id }] = await listBatches(next);
+    await expectQuestion(next, id);
+  },
+);
 
 test('a background backup after a killed merge holds the survivor’s star', async () => {
   const { core, phone } = await testPhone({
