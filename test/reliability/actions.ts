@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { prepareRestore } from '../../dev/restoreFile';
 import { canDelete, planDelete } from '../../src/domain/batches/planDelete';
 import { moveTargets, planMove } from '../../src/domain/batches/planMove';
+import { contactsOf } from '../../src/domain/contact/linkRecords';
 import type { Contact } from '../../src/domain/contact/types';
 import { formOf } from '../../src/domain/editing/contactForm';
 import {
@@ -58,8 +59,6 @@ export const edit = action(
       part === 'jobTitle' ? part : 'phone',
     );
     const field = part === 'jobTitle' ? part : 'phones';
-    // The editor does not check that the account kept what was typed.
-    const mustBeSaved = part !== 'name' && field !== mint.unstored;
     const { givenName, familyName, jobTitle, phones } = formOf(typed);
     const [first, ...rest] = before.phones;
     const [changes, replaced] = {
@@ -73,14 +72,22 @@ export const edit = action(
       ] as const,
       jobTitle: [{ jobTitle }, before.jobTitle] as const,
     }[part];
+    const overwritten = [replaced];
+    const adds = part === 'name' ? [] : tokensIn(typed).map(what => ({ what }));
     return {
-      confirm: () =>
-        editContact(core, contact, before, { ...before, ...changes }),
-      // A typed title also replaces one that arrived while the form was open.
-      removes: ({ what, of }) =>
-        what === replaced ||
-        (part === 'jobTitle' && !of && !tokensOf(sight.records).includes(what)),
-      adds: mustBeSaved ? tokensIn(typed).map(what => ({ what })) : [],
+      async confirm() {
+        // A typed title also replaces one that has come to show while the form was open.
+        const ids = contact.records.map(({ id }) => id);
+        const [shown] = contactsOf(
+          await core.services.addressBook.readRecords(ids),
+        );
+        if (part === 'jobTitle') overwritten.push(shown?.jobTitle);
+        const after = { ...before, ...changes };
+        const { dropped } = await editContact(core, contact, before, after);
+        if (field === mint.unstored && dropped.includes(field)) adds.length = 0;
+      },
+      removes: ({ what }) => overwritten.includes(what),
+      adds,
     };
   },
 );

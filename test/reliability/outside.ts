@@ -15,16 +15,18 @@ import {
   type Mint,
 } from './tokens';
 
-interface Surroundings {
+export interface Surroundings {
   handset: Handset;
   sight: Sight;
   mint: Mint;
+  /** The places of the records that a restore added just before a kill. */
+  unread: string[];
 }
 
 const event = choice<Surroundings, Terms | void>();
 
 async function rewrite(
-  { handset, sight }: Surroundings,
+  { handset, sight, unread }: Surroundings,
   which: number,
   change: (card: Card) => Card,
 ): Promise<Terms | void> {
@@ -40,7 +42,12 @@ async function rewrite(
     );
     return changed;
   });
-  return { removes: ({ what }) => overwritten.includes(what) };
+  // The app never learnt its id, so the marks that it was to get stay in the backup.
+  const isUnknown = !handset.isRunning() && unread.includes(record.place);
+  return {
+    removes: ({ what, of }) =>
+      of ? isUnknown && of.includes(record.place) : overwritten.includes(what),
+  };
 }
 
 const newValue = event(

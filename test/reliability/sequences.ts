@@ -2,14 +2,13 @@ import fc from 'fast-check';
 import type { PhonePlatform } from '../../src/services/Device';
 import * as actions from './actions';
 import type { Gap } from './gaps';
-import { anyMishap, createHandset, type Handset } from './handset';
+import { anyMishap, createHandset } from './handset';
 import { createOracle, type Oracle } from './oracle';
-import { anyOutsideEvent } from './outside';
-import { anySketch, createMint, type Mint } from './tokens';
+import { anyOutsideEvent, type Surroundings } from './outside';
+import type { Sight } from './sight';
+import { anySketch, createMint } from './tokens';
 
-interface World {
-  handset: Handset;
-  mint: Mint;
+interface World extends Omit<Surroundings, 'sight'> {
   /** A card has changed since the app last read the address book. */
   hasUnseenChange: boolean;
 }
@@ -57,6 +56,8 @@ const restart = oneIn(2, anyMishap(5)).map(mishap =>
   }),
 );
 
+const placesIn = ({ records }: Sight) => records.map(({ place }) => place);
+
 /** An outside event may come between the preview and the tap that confirms it. */
 const byUser = (anyAction: typeof actions.edit, writes: number) =>
   fc
@@ -72,11 +73,16 @@ const byUser = (anyAction: typeof actions.edit, writes: number) =>
           const intent = await action.make({ core, sight, mint });
           if (!intent) return;
           if (meanwhile) await happen(meanwhile, oracle, world);
+          const places = placesIn(oracle.sight());
           const isDone = await handset.attempt(intent.confirm, mishap);
           if (handset.isRunning()) await handset.open();
           else world.hasUnseenChange ||= anyAction === actions.edit;
           const adds = isDone && !meanwhile ? intent.adds : [];
           await oracle.check({ ...intent, adds });
+          const added = placesIn(oracle.sight()).filter(
+            place => !places.includes(place),
+          );
+          world.unread = anyAction === actions.restore ? added : [];
         },
       ),
     );
@@ -110,7 +116,7 @@ export const nothingIsLost = (
       const handset = await createHandset(platform, records, gap);
       await handset.open();
       const model = await createOracle(handset);
-      const real = { handset, mint, hasUnseenChange: false };
+      const real = { handset, mint, unread: [], hasUnseenChange: false };
       await fc.asyncModelRun(() => ({ model, real }), commands);
     },
   );
