@@ -16,17 +16,17 @@ export type Mishap =
   | { fault: 'fail' | 'kill'; atWrite: number }
   | { fault: 'fullDisk'; freeBytes: number };
 
-export const anyMishap = (writes: number): fc.Arbitrary<Mishap> =>
+export const anyMishap = (
+  anyWrite: fc.Arbitrary<number>,
+): fc.Arbitrary<Mishap> =>
   fc.noBias(
     fc.oneof(
       ...(['fail', 'kill', 'kill'] as const).map(fault =>
-        fc
-          .integer({ min: 1, max: writes })
-          .map(atWrite => ({ fault, atWrite })),
+        anyWrite.map(atWrite => ({ fault, atWrite })),
       ),
-      fc.nat(writes - 1).map(n => ({
+      anyWrite.map(nth => ({
         fault: 'fullDisk' as const,
-        freeBytes: n * 300,
+        freeBytes: (nth - 1) * 300,
       })),
     ),
   );

@@ -16,8 +16,10 @@ interface World extends Omit<Surroundings, 'sight'> {
 type Drawn<Of> = Of extends fc.Arbitrary<infer Value> ? Value : never;
 type Command = fc.AsyncCommand<Oracle, World>;
 
-/** More writes than a batch on a phone this small makes. */
-const BATCH_WRITES = 18;
+const upTo = (max: number) => fc.integer({ min: 1, max });
+
+/** Any write of a batch on a phone this small, but mostly one that follows its backup. */
+const inBatch = fc.oneof(upTo(18), fc.integer({ min: 7, max: 11 }));
 
 const command = (labels: unknown[], run: Command['run']): Command => ({
   check: () => true,
@@ -49,7 +51,7 @@ const outside = anyOutsideEvent.map(event =>
   command([event.label], (oracle, world) => happen(event, oracle, world)),
 );
 
-const restart = oneIn(2, anyMishap(5)).map(mishap =>
+const restart = oneIn(2, anyMishap(upTo(5))).map(mishap =>
   command(['restart', JSON.stringify(mishap)], async (oracle, { handset }) => {
     await handset.restart(mishap);
     await oracle.check({});
@@ -59,9 +61,12 @@ const restart = oneIn(2, anyMishap(5)).map(mishap =>
 const placesIn = ({ records }: Sight) => records.map(({ place }) => place);
 
 /** An outside event may come between the preview and the tap that confirms it. */
-const byUser = (anyAction: typeof actions.edit, writes: number) =>
+const byUser = (
+  anyAction: typeof actions.edit,
+  anyWrite: fc.Arbitrary<number>,
+) =>
   fc
-    .tuple(anyAction, oneIn(8, anyOutsideEvent), oneIn(2, anyMishap(writes)))
+    .tuple(anyAction, oneIn(5, anyOutsideEvent), oneIn(2, anyMishap(anyWrite)))
     .map(([action, meanwhile, mishap]) =>
       command(
         [action.label, meanwhile?.label, JSON.stringify(mishap)],
@@ -88,16 +93,16 @@ const byUser = (anyAction: typeof actions.edit, writes: number) =>
     );
 
 const anyCommand = fc.oneof(
-  { weight: 2, arbitrary: byUser(actions.edit, 2) },
-  { weight: 1, arbitrary: byUser(actions.star, 2) },
-  { weight: 1, arbitrary: byUser(actions.group, 2) },
-  { weight: 1, arbitrary: byUser(actions.backUp, 6) },
-  { weight: 2, arbitrary: byUser(actions.mergeAll, BATCH_WRITES) },
-  { weight: 2, arbitrary: byUser(actions.mergeSet, BATCH_WRITES) },
-  { weight: 2, arbitrary: byUser(actions.remove, BATCH_WRITES) },
-  { weight: 2, arbitrary: byUser(actions.move, BATCH_WRITES) },
-  { weight: 4, arbitrary: byUser(actions.restore, BATCH_WRITES) },
-  { weight: 5, arbitrary: byUser(actions.undo, 12) },
+  { weight: 2, arbitrary: byUser(actions.edit, upTo(2)) },
+  { weight: 1, arbitrary: byUser(actions.star, upTo(2)) },
+  { weight: 1, arbitrary: byUser(actions.group, upTo(2)) },
+  { weight: 1, arbitrary: byUser(actions.backUp, upTo(6)) },
+  { weight: 2, arbitrary: byUser(actions.mergeAll, inBatch) },
+  { weight: 2, arbitrary: byUser(actions.mergeSet, inBatch) },
+  { weight: 2, arbitrary: byUser(actions.remove, inBatch) },
+  { weight: 2, arbitrary: byUser(actions.move, inBatch) },
+  { weight: 4, arbitrary: byUser(actions.restore, inBatch) },
+  { weight: 5, arbitrary: byUser(actions.undo, upTo(12)) },
   { weight: 4, arbitrary: outside },
   { weight: 1, arbitrary: restart },
 );
