@@ -51,8 +51,6 @@ function createIosSystem(): AddressBookSystem {
     async promptForAccess() {
       await Contacts.requestPermission();
     },
-    wasAccessRefused: async () =>
-      (await NativeAddressBook.getAccess()) === 'denied',
     thumbnailUri: contact =>
       thumbnailLock.runExclusive(() => iosThumbnail(contact)),
     openForm,

@@ -12,7 +12,7 @@ import { readBook } from '../../src/usecases/book/readBook';
 import { killablePhone } from '../support/killablePhone';
 import type { Gap } from './gaps';
 
-export type Mishap =
+type Mishap =
   | { fault: 'fail' | 'kill'; atWrite: number }
   | { fault: 'fullDisk'; freeBytes: number };
 

@@ -19,7 +19,7 @@ export interface SeenRecord {
   tokens: string[];
 }
 
-export interface SeenPerson {
+interface SeenPerson {
   id: string;
   records: SeenRecord[];
   traits: Set<string>;

@@ -68,7 +68,7 @@ export const anySketch = fc.record({
   groups: fc.subarray(GROUPS),
 });
 
-export type Sketch = typeof anySketch extends fc.Arbitrary<infer S> ? S : never;
+type Sketch = typeof anySketch extends fc.Arbitrary<infer S> ? S : never;
 
 export type Mint = ReturnType<typeof createMint>;
 

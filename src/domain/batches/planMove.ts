@@ -1,4 +1,5 @@
 import type { Contact, Container } from '../contact/types';
+import { holdsWholeCards } from '../merging/choosePrimary';
 import type { Plan } from './plan';
 
 /** The contact's records that a move can take out of an account. */
@@ -7,10 +8,9 @@ export const movableRecords = (contact: Contact, sourceId: string) =>
     record => record.containerId === sourceId && !record.readOnly,
   );
 
-/** A SIM takes any card, and then keeps only a name and a number of it. */
 export const moveTargets = (accounts: readonly Container[], sourceId: string) =>
   accounts.filter(
-    ({ id, readOnly, isSim }) => id !== sourceId && !readOnly && !isSim,
+    account => account.id !== sourceId && holdsWholeCards(account),
   );
 
 export const planMove = (

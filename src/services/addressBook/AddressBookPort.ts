@@ -31,7 +31,8 @@ export interface AddressBookPort<
 export interface AddressBookSystem {
   /** Resolves when the user has answered. */
   promptForAccess(): Promise<void>;
-  wasAccessRefused(): Promise<boolean>;
+  /** For a phone that says `notGranted`. */
+  wasAccessRefused?(): Promise<boolean>;
   thumbnailUri(contact: Contact): Promise<string | undefined>;
   openForm(contact: Contact): Promise<void>;
 }

@@ -1,6 +1,9 @@
 import type { Card, Container, Photo } from '../../domain/contact/types';
+import { holdsWholeCards } from '../../domain/merging/choosePrimary';
+import { photoKey } from '../../domain/merging/mergeCards';
 import { Problem } from '../../domain/problem';
 import type { PhonePlatform } from '../Device';
+import { pagesOf } from '../pagesOf';
 import type { AddressBook, WriteOperation } from './AddressBook';
 import type {
   AddressBookPort,
@@ -16,18 +19,9 @@ import { createRefusals } from './refusals';
 // Maps within a frame or two on Hermes, and is far below SQLite's 999 variables a query.
 const PAGE_SIZE = 200;
 
-function* pagesOf(ids: readonly string[]) {
-  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-    yield ids.slice(start, start + PAGE_SIZE);
-  }
-}
-
-const pictureOf = (photo?: Photo) =>
-  photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
-
 /** Android names a default account only from version 13 on, and only once the user has picked one. */
 function withDefault(containers: Container[]) {
-  const usable = containers.filter(each => !each.readOnly && !each.isSim);
+  const usable = containers.filter(holdsWholeCards);
   const chosen =
     usable.find(each => each.isDefault) ??
     usable.find(each => each.type === 'cloud') ??
@@ -53,7 +47,7 @@ export function createAddressBook({
   async function getAccess() {
     const access = await port.getAccess();
     if (access !== 'notGranted') return access;
-    return (await system.wasAccessRefused()) ? 'denied' : 'undetermined';
+    return (await system.wasAccessRefused?.()) ? 'denied' : 'undetermined';
   }
 
   // Linked records must come in the same order each time: the first one's name shows.
@@ -91,7 +85,7 @@ export function createAddressBook({
     if (!current) throw new Error(`The record ${record.id} is gone`);
     const held = mapping.toRecord(current).card;
     const card = rebaseCard(record.card, wanted, held);
-    if (pictureOf(card.photo) === pictureOf(held.photo)) {
+    if (photoKey(card.photo) === photoKey(held.photo)) {
       return { ...update, current, card };
     }
     const photo = card.photo ? await bytesOf(card.photo) : '';
@@ -129,7 +123,7 @@ export function createAddressBook({
     async readAll(onPage) {
       const ids = await port.listRecordIds();
       const read = new Set<string>();
-      for (const page of pagesOf(ids)) {
+      for (const page of pagesOf(ids, PAGE_SIZE)) {
         const records = await readPage(page);
         for (const { id } of records) read.add(id);
         await onPage(records, ids.length);
@@ -141,11 +135,11 @@ export function createAddressBook({
     },
     async readRecords(recordIds) {
       const ids = new Set<string>();
-      for (const page of pagesOf(recordIds)) {
+      for (const page of pagesOf(recordIds, PAGE_SIZE)) {
         for (const id of await port.listLinkedIds(page)) ids.add(id);
       }
       const records = [];
-      for (const page of pagesOf([...ids]))
+      for (const page of pagesOf([...ids], PAGE_SIZE))
         records.push(...(await readPage(page)));
       if (records.length < ids.size) throw new Problem('shortRead');
       return records;

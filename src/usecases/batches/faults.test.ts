@@ -21,8 +21,6 @@ const contacts = [
 ];
 const firstThree = core => core.book.getState().contacts.slice(0, 3);
 
-jest.setTimeout(60_000);
-
 describe.each(['ios', 'android'])('under every fault on %s', platform => {
   test('a move counts truly and can be taken back', () =>
     sweepFaults({

@@ -2,6 +2,7 @@ import type { Journal } from '../../domain/batches/journal';
 import { locate, soughtIn } from '../../domain/batches/locate';
 import { refName } from '../../domain/contact/personRef';
 import type { Contact } from '../../domain/contact/types';
+import { addTo } from '../../domain/matching/collections';
 import { derivePerCard } from '../../domain/search/perCard';
 import { runPaced } from '../../services/pacing';
 import type { Core } from '../../store/core';
@@ -19,9 +20,7 @@ export async function indexBook({ book, batches }: Core) {
       (names, position) => {
         const contact = contacts[position];
         for (const { id } of contact.records) byRecord.set(id, contact);
-        for (const name of names) {
-          if (!byName.get(name)?.push(contact)) byName.set(name, [contact]);
-        }
+        for (const name of names) addTo(byName, name, contact);
       },
     ),
   );

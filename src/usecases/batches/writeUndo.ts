@@ -9,6 +9,7 @@ import {
 import type { CardField } from '../../domain/contact/card';
 import type { OpenJournal } from '../../repositories/journalFolder';
 import { createPacer, type JobOptions } from '../../services/pacing';
+import { pagesOf } from '../../services/pagesOf';
 import type { Core } from '../../store/core';
 import { rereadRecords } from '../book/readBook';
 import { returnMarks } from './batchMarks';
@@ -70,10 +71,9 @@ export async function writeUndo(
   );
   let done = 0;
   async function inPages<Item>(items: Item[], job: (page: Item[]) => unknown) {
-    for (let start = 0; start < items.length; start += CARDS_PER_WRITE) {
+    for (const page of pagesOf(items, CARDS_PER_WRITE)) {
       onProgress?.({ done, total });
       await pace();
-      const page = items.slice(start, start + CARDS_PER_WRITE);
       await job(page);
       done += page.length;
     }

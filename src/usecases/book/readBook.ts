@@ -12,6 +12,7 @@ import {
   mapPaced,
   type JobOptions,
 } from '../../services/pacing';
+import { pagesOf } from '../../services/pagesOf';
 import { canRead, type BookState } from '../../store/bookStore';
 import type { Core } from '../../store/core';
 import { followPeople } from '../marks/followPeople';
@@ -130,8 +131,7 @@ export const readBook = (
 async function readPaced({ services }: Core, ids: readonly string[]) {
   const pace = createPacer();
   const records = new Map<string, ContactRecord>();
-  for (let start = 0; start < ids.length; start += REREAD_PAGE) {
-    const page = ids.slice(start, start + REREAD_PAGE);
+  for (const page of pagesOf(ids, REREAD_PAGE)) {
     for (const record of await services.addressBook.readRecords(page)) {
       records.set(record.id, record);
     }

@@ -7,7 +7,7 @@ import { asGroupName, newGroup, type Group } from '../../repositories/groups';
 import type { Core } from '../../store/core';
 import { identityHash } from './followPeople';
 
-export interface MarkedContact {
+interface MarkedContact {
   contact: Contact;
   marks: Marks;
 }
