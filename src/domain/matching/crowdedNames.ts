@@ -13,14 +13,14 @@ const ANY_LETTER = '\n';
 const NAMES_PER_STEP = 16;
 
 /**
- * Finds the similar names among `crowded` without comparing any two: every 김 with
+ * Finds the similar names among some positions without comparing any two: every 김 with
  * a two-syllable given name is similar to every other, so the pairs are quadratic.
  * Two names are within two edits just when blanking or dropping letters gives
  * both the same pattern.
  */
 export function matchCrowdedNames(
   names: readonly string[],
-  crowded: readonly number[],
+  shortestFirst: readonly number[],
   onSimilar: OnSimilar,
 ): Steps<void> {
   const lengths = new Set<number>();
@@ -68,8 +68,5 @@ export function matchCrowdedNames(
     }
   }
 
-  const shortestFirst = [...crowded].sort(
-    (a, b) => names[a].length - names[b].length || a - b,
-  );
   return visit(shortestFirst, match, NAMES_PER_STEP);
 }

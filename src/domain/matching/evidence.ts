@@ -8,41 +8,25 @@ import {
 import type { Contact } from '../contact/types';
 import type { Range } from '../search/ranges';
 import { pairsOf } from './collections';
+import { findDifference, outerEdits } from './edits';
 import { areSimilar } from './similarNames';
 import type { Evidence, MarkedName } from './types';
 
 const LETTER_WITH_MARKS = /\P{M}\p{M}*/gu;
-/** How many letters an edit takes from each name: changed, removed or added. */
-const EDITS = [
-  [1, 1],
-  [1, 0],
-  [0, 1],
-];
 
 /** The letters of each name that the other lacks, as positions. */
-function differingLetters(a: string[], b: string[]): [Range[], Range[]] {
-  let start = 0;
-  let [endA, endB] = [a.length, b.length];
-  while (start < endA && a[start] === b[start]) start++;
-  while (Math.min(endA, endB) > start && a[endA - 1] === b[endB - 1]) {
-    endA--;
-    endB--;
-  }
-  const ends = (head: number, tail: number, end: number) => [
-    { start, end: start + head },
-    { start: end - tail, end },
-  ];
-  // What is left starts and ends with an edit, and may be equal in between.
-  for (const [headA, headB] of EDITS) {
-    for (const [tailA, tailB] of EDITS) {
-      if (start + headA >= endA - tailA) continue;
-      const between = a.slice(start + headA, endA - tailA).join('');
-      if (between === b.slice(start + headB, endB - tailB).join('')) {
-        return [ends(headA, tailA, endA), ends(headB, tailB, endB)];
-      }
-    }
-  }
-  return [[{ start, end: endA }], [{ start, end: endB }]];
+function differingLetters(a: string[], b: string[]): Range[][] {
+  const difference = findDifference(a, b);
+  const { start, endA, endB } = difference;
+  const edits = outerEdits(a, b, difference);
+  const rangesOf = (side: 'a' | 'b', end: number) =>
+    edits
+      ? [
+          { start, end: start + edits.head[side] },
+          { start: end - edits.tail[side], end },
+        ]
+      : [{ start, end }];
+  return [rangesOf('a', endA), rangesOf('b', endB)];
 }
 
 function markNames(contacts: [Contact, Contact]): [MarkedName, MarkedName] {

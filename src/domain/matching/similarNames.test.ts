@@ -49,6 +49,7 @@ test.each([
 test('patterns alone find just the similar pairs', () => {
   fc.assert(
     fc.property(namesOf('abc', 4, 8, 40), names => {
+      names.sort((a, b) => a.length - b.length);
       expect(
         pairsFound(on => matchCrowdedNames(names, [...names.keys()], on)),
       ).toEqual(allPairs(names));

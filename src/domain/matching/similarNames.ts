@@ -1,8 +1,8 @@
 import { addTo } from './collections';
 import { matchCrowdedNames, type OnSimilar } from './crowdedNames';
+import { areWithinTwoEdits, MOST_EDITS } from './edits';
 import { stretch, visit, type Steps } from './steps';
 
-const MOST_EDITS = 2;
 const FEWEST_LETTERS = 4;
 /** Two edits leave one of three segments untouched (Pass-Join). */
 const SEGMENTS = MOST_EDITS + 1;
@@ -21,50 +21,27 @@ function withNarrowLetters(names: readonly string[]) {
   return names.map(name => name.replace(SURROGATE_PAIRS, narrow));
 }
 
-/** Linear in the length, where the full distance is quadratic: a name may be a pasted page. */
-function isWithin(edits: number, a: string, b: string): boolean {
-  if (edits === 0) return a === b;
-  if (Math.abs(a.length - b.length) > edits) return false;
-  let at = 0;
-  while (at < a.length && a[at] === b[at]) at++;
-  if (at === a.length || at === b.length) return true;
-  const restA = a.slice(at + 1);
-  const restB = b.slice(at + 1);
-  return (
-    isWithin(edits - 1, restA, restB) ||
-    isWithin(edits - 1, restA, b.slice(at)) ||
-    isWithin(edits - 1, a.slice(at), restB)
-  );
-}
-
 /** The similar-name rule, for two normalized names. */
 export function areSimilar(first: string, second: string) {
   const [a, b] = withNarrowLetters([first, second]);
   return (
     a !== b &&
     Math.min(a.length, b.length) >= FEWEST_LETTERS &&
-    isWithin(MOST_EDITS, a, b)
+    areWithinTwoEdits(a, b)
   );
 }
 
 const segmentStart = (length: number, segment: number) =>
   ((length * segment) / SEGMENTS) | 0;
 
-/** With this many names on one segment, comparing them costs more than their patterns do. */
-const crowdSize = (length: number) => (length * length * length) / 8;
-
-function letterBits(name: string) {
-  let bits = 0;
-  for (let i = 0; i < name.length; i++) bits |= 1 << name.charCodeAt(i);
-  return bits;
-}
-
-/** Where a name of some length may hold a segment of the names of `length`. */
+/** Where a name may hold a segment of the names that are so much longer. */
 interface Window {
-  length: number;
+  longerBy: number;
   start: number;
   end: number;
   holders: Map<string, number[]>;
+  /** With more names on one segment, comparing them costs more than their patterns do. */
+  crowdSize: number;
 }
 
 /** By name length, then by segment: the names that hold each text there. */
@@ -73,15 +50,17 @@ type SegmentIndex = (Map<string, number[]>[] | undefined)[];
 function windowsFor(own: number, index: SegmentIndex) {
   const windows: Window[] = [];
   for (let length = own; length <= own + MOST_EDITS; length++) {
+    const longerBy = length - own;
+    const crowdSize = length ** 3 / 8;
     index[length]?.forEach((holders, segment) => {
       // Some untouched segment has at most one edit for each segment on either side.
       const after = MOST_EDITS - segment;
-      const first = Math.max(-segment, own - length - after);
-      const last = Math.min(segment, own - length + after);
+      const first = Math.max(-segment, -longerBy - after);
+      const last = Math.min(segment, after - longerBy);
       for (let shift = first; shift <= last; shift++) {
         const start = segmentStart(length, segment) + shift;
         const end = segmentStart(length, segment + 1) + shift;
-        windows.push({ length, start, end, holders });
+        windows.push({ longerBy, start, end, holders, crowdSize });
       }
     });
   }
@@ -96,14 +75,24 @@ export function* findSimilarNames(
   const names = withNarrowLetters(distinctNames);
   const index: SegmentIndex = [];
   const windowsByLength: Window[][] = [];
+  /** A bit for each letter that a name has, and for each that it has again. */
   const letters = new Int32Array(names.length);
+  const repeats = new Int32Array(names.length);
   const lastComparedWith = new Int32Array(names.length).fill(-1);
-  const crowded = new Set<number>();
+  const crowded: number[] = [];
 
-  function addSegments(name: string, at: number) {
+  function add(at: number) {
+    const name = names[at];
     const { length } = name;
-    if (length < FEWEST_LETTERS) return;
-    letters[at] = letterBits(name);
+    let seen = 0;
+    let seenAgain = 0;
+    for (let i = 0; i < length; i++) {
+      const bit = 1 << name.charCodeAt(i);
+      seenAgain |= seen & bit;
+      seen |= bit;
+    }
+    letters[at] = seen;
+    repeats[at] = seenAgain;
     const segments = (index[length] ??= [new Map(), new Map(), new Map()]);
     for (let segment = 0, start = 0; segment < SEGMENTS; segment++) {
       const end = segmentStart(length, segment + 1);
@@ -112,38 +101,46 @@ export function* findSimilarNames(
     }
   }
 
-  function compare(at: number, candidates: number[], below: number) {
-    const own = letters[at];
-    for (let i = 0; i < candidates.length && candidates[i] < below; i++) {
+  function compare(at: number, candidates: number[], longerBy: number) {
+    const ownLetters = letters[at];
+    const ownRepeats = repeats[at];
+    const below = longerBy === 0 ? at : names.length;
+    for (let i = 0, count = candidates.length; i < count; i++) {
       const other = candidates[i];
-      // An edit removes at most one letter and adds at most one. `x & (x - 1)` clears a bit.
-      let removed = own & ~letters[other];
-      let added = letters[other] & ~own;
-      removed &= removed - 1;
-      added &= added - 1;
-      if (removed & (removed - 1) || added & (added - 1)) continue;
-      if (lastComparedWith[other] === at) continue;
+      if (other >= below) return;
+      // Each edit that does not lengthen the name may cost it a letter. `x & (x - 1)` clears a bit.
+      let lost =
+        (ownLetters & ~letters[other]) | (ownRepeats & ~repeats[other]);
+      if (longerBy < 2) lost &= lost - 1;
+      if (longerBy < 1) lost &= lost - 1;
+      if (lost !== 0 || lastComparedWith[other] === at) continue;
       lastComparedWith[other] = at;
-      if (isWithin(MOST_EDITS, names[at], names[other])) {
-        onSimilar(at, [other]);
-      }
+      if (areWithinTwoEdits(names[at], names[other])) onSimilar(at, [other]);
     }
   }
 
-  function lookUp(name: string, at: number) {
-    const own = name.length;
-    if (own < FEWEST_LETTERS) return;
-    const windows = (windowsByLength[own] ??= windowsFor(own, index));
+  function lookUp(at: number) {
+    const name = names[at];
+    const windows = (windowsByLength[name.length] ??= windowsFor(
+      name.length,
+      index,
+    ));
+    let isCrowded = false;
     for (let i = 0; i < windows.length; i++) {
-      const { length, start, end, holders } = windows[i];
+      const { longerBy, start, end, holders, crowdSize } = windows[i];
       const candidates = holders.get(name.slice(start, end));
       if (!candidates) continue;
-      if (candidates.length > crowdSize(length)) crowded.add(at);
-      else compare(at, candidates, length === own ? at : names.length);
+      if (candidates.length > crowdSize) isCrowded = true;
+      else compare(at, candidates, longerBy);
     }
+    if (isCrowded) crowded.push(at);
   }
 
-  yield* stretch(0, 25, visit(names, addSegments));
-  yield* stretch(25, 75, visit(names, lookUp));
-  yield* stretch(75, 100, matchCrowdedNames(names, [...crowded], onSimilar));
+  // Names of one length use one part of the index, which then stays in the processor's cache.
+  const byLength: number[][] = [];
+  names.forEach((name, at) => (byLength[name.length] ??= []).push(at));
+  const shortestFirst = byLength.slice(FEWEST_LETTERS).flat();
+  yield* stretch(0, 25, visit(shortestFirst, add));
+  yield* stretch(25, 75, visit(shortestFirst, lookUp));
+  yield* stretch(75, 100, matchCrowdedNames(names, crowded, onSimilar));
 }
