@@ -5,5 +5,5 @@ import type { BookCommand } from '../command';
 export const run: BookCommand = async ({ core, positionOf, timed }) => {
   const { contacts } = core.book.getState();
   const sets = await timed(() => runPaced(findDuplicateSets(contacts)));
-  return sets.map(set => set.contacts.map(({ id }) => positionOf(id)));
+  return sets.map(set => set.members.map(({ card }) => positionOf(card.id)));
 };

@@ -1,71 +1,49 @@
-import { hashText } from '../contact/fingerprint';
 import type { Contact, Container } from '../contact/types';
 import { cautionsAbout } from './cautions';
-import { inBoth, pairsOf } from './collections';
+import { pairsOf } from './collections';
 import { doubtsAbout, type SharedLines } from './doubts';
-import { evidenceBetween } from './evidence';
-import { isEmailLine, type Person } from './person';
-import { areSimilar } from './similarNames';
-import {
-  RULES,
-  type Doubt,
-  type Evidence,
-  type ReviewItem,
-  type Rule,
-} from './types';
+import { evidenceBetween, rulesBetween } from './evidence';
+import { absorb, personOf } from './person';
+import type { Keyed } from './ruleKeys';
+import type { Doubt, Evidence, ReviewItem } from './types';
 
-/** The rules that two people meet, from values that are already normalized. */
-function rulesBetween([a, b]: [Person, Person]) {
-  const rules = inBoth(a.lines, b.lines).map((line): Rule =>
-    isEmailLine(line) ? 'email' : 'phone',
-  );
-  for (const { matched: ours } of a.names) {
-    for (const { matched: theirs } of b.names) {
-      if (ours !== '' && ours === theirs) rules.push('name');
-      else if (areSimilar(ours, theirs)) rules.push('similarName');
-    }
-  }
-  return rules;
+/** The cards of each person in an item. */
+type Group = readonly Keyed<Contact>[][];
+
+function doubtsAmong(group: Group, shared: SharedLines): Doubt[] {
+  if (group.length === 1) return [];
+  const people = group.map(cards => cards.map(personOf).reduce(absorb));
+  return [
+    ...new Set(pairsOf(people).flatMap(([a, b]) => doubtsAbout(a, b, shared))),
+  ];
 }
 
 /** Evidence and doubts are worked out on first use: of thousands of items, a screen shows a few. */
 export function describeGroup(
-  group: readonly Person<Contact>[],
-  setId: string,
+  group: Group,
   shared: SharedLines,
   containers: readonly Container[],
 ): ReviewItem {
-  const sides = group.map(person => person.cards);
-  const contacts = ([] as Contact[]).concat(...sides);
-  const contactIds = contacts.map(contact => contact.id);
+  const people = group.map(cards => cards.map(({ card }) => card.id));
+  const contactIds = ([] as string[]).concat(...people);
+  const sides = group.length > 1 ? group : group[0].map(card => [card]);
   let evidence: Evidence[] | undefined;
   let doubts: Doubt[] | undefined;
-  const findEvidence = () =>
-    (evidence ??= evidenceBetween(
-      group.length > 1 ? sides : contacts.map(contact => [contact]),
-    ));
-
-  // A name of punctuation alone names no person, and yet it can match.
-  const areNamedPeople =
-    group.length > 1 && group.every(({ names }) => names.length > 0);
-  const met = areNamedPeople
-    ? pairsOf(group).flatMap(rulesBetween)
-    : findEvidence().map(({ rule }) => rule);
   return {
-    id: hashText([...contactIds].sort().join('\n')),
-    setId,
+    id: contactIds.slice().sort().join('\n'),
     contactIds,
-    people: sides.map(cards => cards.map(card => card.id)),
-    rules: RULES.filter(rule => met.includes(rule)),
+    people,
+    rules: rulesBetween(sides),
     get evidence() {
-      return findEvidence();
+      return (evidence ??= evidenceBetween(sides));
     },
     get doubts() {
       return (doubts ??= [
-        ...new Set(
-          pairsOf(group).flatMap(([a, b]) => doubtsAbout(a, b, shared)),
+        ...doubtsAmong(group, shared),
+        ...cautionsAbout(
+          group.flat().map(({ card }) => card),
+          containers,
         ),
-        ...cautionsAbout(contacts, containers),
       ]);
     },
   };

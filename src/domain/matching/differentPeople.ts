@@ -1,12 +1,16 @@
 import { addTo } from './collections';
 import type { DifferentPair, ReviewItem } from './types';
 
-type Cards = readonly { id: string }[];
-
 /** Whether the user called a card of one side and a card of the other different people. */
-export type KeptApart = (a: Cards, b: Cards) => boolean;
+export type KeptApart<Item> = (
+  a: readonly Item[],
+  b: readonly Item[],
+) => boolean;
 
-export function keepApart(pairs: readonly DifferentPair[]): KeptApart {
+export function keepApart<Item>(
+  pairs: readonly DifferentPair[],
+  idOf: (card: Item) => string,
+): KeptApart<Item> {
   const others = new Map<string, string[]>();
   for (const [a, b] of pairs) {
     addTo(others, a, b);
@@ -14,8 +18,8 @@ export function keepApart(pairs: readonly DifferentPair[]): KeptApart {
   }
   return function keptApart(a, b): boolean {
     if (a.length > b.length) return keptApart(b, a);
-    return a.some(({ id }) =>
-      others.get(id)?.some(other => b.some(card => card.id === other)),
+    return a.some(ours =>
+      others.get(idOf(ours))?.some(id => b.some(theirs => idOf(theirs) === id)),
     );
   };
 }
@@ -28,11 +32,11 @@ export function wholeSetGroups(
   items: readonly ReviewItem[],
   differentPairs: readonly DifferentPair[],
 ): string[][] {
-  const keptApart = keepApart(differentPairs);
-  const groups = new Map<string, { id: string }[]>();
+  const keptApart = keepApart(differentPairs, (id: string) => id);
+  const groups = new Map<string, string[]>();
 
   function groupOf(id: string) {
-    const group = groups.get(id) ?? [{ id }];
+    const group = groups.get(id) ?? [id];
     groups.set(id, group);
     return group;
   }
@@ -42,9 +46,9 @@ export function wholeSetGroups(
       const [a, b] = [groupOf(first), groupOf(id)];
       if (a === b || keptApart(a, b)) continue;
       const [large, small] = a.length < b.length ? [b, a] : [a, b];
-      for (const card of small) {
-        large.push(card);
-        groups.set(card.id, large);
+      for (const moved of small) {
+        large.push(moved);
+        groups.set(moved, large);
       }
     }
   }
@@ -52,7 +56,5 @@ export function wholeSetGroups(
   // Cards that are plainly one person must not end on two sides.
   items.forEach(item => item.people.forEach(join));
   items.forEach(item => join(item.contactIds));
-  return [...new Set(groups.values())]
-    .filter(group => group.length > 1)
-    .map(group => group.map(card => card.id));
+  return [...new Set(groups.values())].filter(group => group.length > 1);
 }

@@ -2,6 +2,8 @@ import type { Card } from '../contact/types';
 import { addTo, createUnionFind, indexBy } from './collections';
 import { differences, isPersonal, type SharedLines } from './doubts';
 import { absorb, fullNamesOf, nobody, personOf, type Person } from './person';
+import { bareName } from './readName';
+import type { Keyed } from './ruleKeys';
 import { stretch, visit, type Steps } from './steps';
 
 type Fits<C extends Card> = (a: Person<C>, b: Person<C>) => boolean;
@@ -84,19 +86,39 @@ function* joinBy<C extends Card>(
   return people;
 }
 
-/** Divides cards into the people that they plainly are. */
+/** Whether each card has a line, or may have its full name, in common with another. */
+function* findRelated(cards: readonly Keyed[]): Steps<boolean[]> {
+  const isRelated = cards.map(() => false);
+  const firstHolders = new Map<string, number>();
+  function hold(key: string, at: number) {
+    const first = firstHolders.get(key);
+    if (first === undefined) firstHolders.set(key, at);
+    else isRelated[first] = isRelated[at] = true;
+  }
+  yield* visit(cards, (card, at) => {
+    hold(bareName(card), at);
+    for (const line of card.lines) hold(line, at);
+  });
+  return isRelated;
+}
+
+/** Divides cards into the people that they plainly are, and gives each one's cards. */
 export function* dividePeople<C extends Card>(
-  contacts: readonly C[],
-  keptApart: (a: C[], b: C[]) => boolean,
-): Steps<{ people: Person<C>[]; shared: SharedLines }> {
-  const cards: Person<C>[] = [];
+  cards: readonly Keyed<C>[],
+  keptApart: (a: Keyed<C>[], b: Keyed<C>[]) => boolean,
+): Steps<{ people: Keyed<C>[][]; shared: SharedLines }> {
+  // A large set is mostly a chain of similar names, whose cards need no closer look.
+  const isRelated = yield* stretch(0, 20, findRelated(cards));
+  const strangers: Keyed<C>[][] = [];
+  const related: Person<C>[] = [];
   const holders = new Map<string, Person<C>[]>();
-  function read(contact: C) {
-    const person = personOf(contact);
-    cards.push(person);
+  function read(card: Keyed<C>, at: number) {
+    if (!isRelated[at]) return strangers.push([card]);
+    const person = personOf(card);
+    related.push(person);
     person.lines.forEach(line => addTo(holders, line, person));
   }
-  yield* stretch(0, 50, visit(contacts, read));
+  yield* stretch(20, 50, visit(cards, read));
 
   const shared = new Set<string>();
   const personal = new Map<Person, string[]>();
@@ -110,8 +132,10 @@ export function* dividePeople<C extends Card>(
     differences(a, b, shared).length === 0 && !keptApart(a.cards, b.cards);
 
   // Lines go first: they tell whose card it is where a name alone fits two people.
-  const byLine = yield* stretch(50, 80, joinBy(cards, personalLines, fits));
-  if (byLine.length === 1) return { people: byLine, shared };
-  const people = yield* stretch(80, 100, joinBy(byLine, fullNamesOf, fits));
-  return { people, shared };
+  const byLine = yield* stretch(50, 80, joinBy(related, personalLines, fits));
+  const joined =
+    byLine.length > 1
+      ? yield* stretch(80, 100, joinBy(byLine, fullNamesOf, fits))
+      : byLine;
+  return { people: joined.map(one => one.cards).concat(strangers), shared };
 }

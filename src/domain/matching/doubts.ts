@@ -1,8 +1,9 @@
 import type { PartialDate } from '../contact/types';
 import { inBoth, some } from './collections';
 import { compareNames } from './nameAgreement';
-import { isEmailLine, likelyMobilesOf, mobilesOf, type Person } from './person';
+import { likelyMobilesOf, mobilesOf, type Person } from './person';
 import { hasBothParts, namesGeneration, type Name } from './readName';
+import { isEmailLine } from './ruleKeys';
 import type { Doubt } from './types';
 
 /** The phones and emails that are not personal: cards with unlike names hold them. */

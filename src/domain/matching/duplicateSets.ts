@@ -1,30 +1,26 @@
-import { emailKey, nameKey, phoneKey } from '../contact/normalize';
 import type { Contact } from '../contact/types';
 import { createUnionFind } from './collections';
+import { withKeys, type Keyed } from './ruleKeys';
 import { findSimilarNames } from './similarNames';
 import { stretch, visit, type Steps } from './steps';
-import { RULES, type DuplicateSet, type Rule } from './types';
+import type { DuplicateSet } from './types';
 
 /** Contacts, by position, that one rule joins. */
-interface Link {
-  rule: Rule;
-  holders: number[];
-}
+type Link = number[];
 
 /** Adds a link to `links` for each value that more than one contact holds. */
-function createValueIndex(rule: Rule, links: Link[]) {
+function createValueIndex(links: Link[]) {
   const firstHolders = new Map<string, number>();
-  const shared = new Map<string, number[]>();
+  const shared = new Map<string, Link>();
 
-  function add(key: string | undefined, at: number) {
-    if (!key) return;
+  function add(key: string, at: number) {
     const first = firstHolders.get(key);
     if (first === undefined) firstHolders.set(key, at);
     else if (first !== at) {
       let holders = shared.get(key);
       if (!holders) {
         shared.set(key, (holders = [first]));
-        links.push({ rule, holders });
+        links.push(holders);
       }
       if (holders[holders.length - 1] !== at) holders.push(at);
     }
@@ -45,47 +41,37 @@ function linkSimilarNames(firstHolders: Map<string, number>, links: Link[]) {
     if (!chains.unite(name, other) && !hasRoom) return;
     pairCounts[name]++;
     pairCounts[other]++;
-    links.push({
-      rule: 'similarName',
-      holders: [holders[other], holders[name]],
-    });
+    links.push([holders[other], holders[name]]);
   });
 }
 
 function* gatherSets(
-  contacts: readonly Contact[],
+  everyone: readonly Keyed<Contact>[],
   links: readonly Link[],
 ): Steps<DuplicateSet[]> {
-  const { find, unite } = createUnionFind(contacts.length);
+  const { find, unite } = createUnionFind(everyone.length);
   const byRoot = new Map<number, DuplicateSet>();
   const sets: DuplicateSet[] = [];
 
-  function join({ holders }: Link) {
+  function join(holders: Link) {
     for (let i = 1; i < holders.length; i++) unite(holders[0], holders[i]);
   }
 
-  function addLink({ rule, holders }: Link) {
+  function addLink(holders: Link) {
     const root = find(holders[0]);
     let set = byRoot.get(root);
-    if (!set) {
-      set = { id: contacts[root].id, contacts: [], rules: [], links: [] };
-      byRoot.set(root, set);
-    }
-    const { rules } = set;
-    if (!rules.includes(rule)) {
-      set.rules = RULES.filter(met => met === rule || rules.includes(met));
-    }
-    set.links.push(holders.map(at => contacts[at]));
+    if (!set) byRoot.set(root, (set = { members: [], links: [] }));
+    set.links.push(holders.map(at => everyone[at]));
   }
 
-  function addContact(contact: Contact, at: number) {
+  function addMember(member: Keyed<Contact>, at: number) {
     const set = byRoot.get(find(at));
-    if (set?.contacts.push(contact) === 1) sets.push(set);
+    if (set?.members.push(member) === 1) sets.push(set);
   }
 
   yield* stretch(0, 20, visit(links, join));
   yield* stretch(20, 70, visit(links, addLink));
-  yield* stretch(70, 100, visit(contacts, addContact));
+  yield* stretch(70, 100, visit(everyone, addMember));
   return sets;
 }
 
@@ -93,23 +79,19 @@ function* gatherSets(
 export function* findDuplicateSets(
   contacts: readonly Contact[],
 ): Steps<DuplicateSet[]> {
+  const everyone: Keyed<Contact>[] = [];
   const links: Link[] = [];
-  const byName = createValueIndex('name', links);
-  const byPhone = createValueIndex('phone', links);
-  const byEmail = createValueIndex('email', links);
+  const byName = createValueIndex(links);
+  const byLine = createValueIndex(links);
 
   function addValues(contact: Contact, at: number) {
-    const { phones, emails } = contact;
-    byName.add(nameKey(contact), at);
-    for (let i = 0; i < phones.length; i++) {
-      byPhone.add(phoneKey(phones[i].number), at);
-    }
-    for (let i = 0; i < emails.length; i++) {
-      byEmail.add(emailKey(emails[i].address), at);
-    }
+    const keyed = withKeys(contact);
+    everyone.push(keyed);
+    if (keyed.name) byName.add(keyed.name, at);
+    for (const line of keyed.lines) byLine.add(line, at);
   }
 
   yield* stretch(0, 40, visit(contacts, addValues));
   yield* stretch(40, 90, linkSimilarNames(byName.firstHolders, links));
-  return yield* stretch(90, 100, gatherSets(contacts, links));
+  return yield* stretch(90, 100, gatherSets(everyone, links));
 }

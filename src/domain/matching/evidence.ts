@@ -1,16 +1,12 @@
 import { personName } from '../contact/names';
-import {
-  emailKey,
-  nameKey,
-  phoneKey,
-  removeDiacritics,
-} from '../contact/normalize';
+import { phoneKey, removeDiacritics } from '../contact/normalize';
 import type { Contact } from '../contact/types';
 import type { Range } from '../search/ranges';
 import { pairsOf } from './collections';
 import { findDifference, outerEdits } from './edits';
+import { emailLine, isEmailLine, type Keyed } from './ruleKeys';
 import { areSimilar } from './similarNames';
-import type { Evidence, MarkedName } from './types';
+import { RULES, type Evidence, type MarkedName, type Rule } from './types';
 
 const LETTER_WITH_MARKS = /\P{M}\p{M}*/gu;
 
@@ -50,73 +46,90 @@ function markNames(contacts: [Contact, Contact]): [MarkedName, MarkedName] {
   return [first, second];
 }
 
-/** The letters are marked on first use: of thousands of pairs, a screen shows a few. */
-function similarNames(...contacts: [Contact, Contact]): Evidence {
-  let names: [MarkedName, MarkedName] | undefined;
-  return {
-    rule: 'similarName',
-    get names() {
-      return (names ??= markNames(contacts));
-    },
-  };
-}
+type Sides = readonly (readonly Keyed<Contact>[])[];
 
 interface HeldValue {
   rule: 'name' | 'phone' | 'email';
   key: string;
-  value: string;
   holders: Contact[];
   firstSide: number;
   lastSide: number;
 }
 
-/** What joins the cards of one side with those of another. */
-export function evidenceBetween(
-  sides: readonly (readonly Contact[])[],
-): Evidence[] {
-  const values = new Map<string, HeldValue>();
+/** The values that two sides hold, and the pairs of similar names on two sides. */
+function matchesBetween(sides: Sides) {
+  const names = new Map<string, HeldValue>();
+  const lines = new Map<string, HeldValue>();
+  const equal: HeldValue[] = [];
 
-  function read(contact: Contact, side: number) {
-    function hold(rule: HeldValue['rule'], value: string, key?: string) {
-      if (!key) return;
-      let held = values.get(rule + key);
-      if (!held) {
-        held = {
-          rule,
-          key,
-          value,
-          holders: [],
-          firstSide: side,
-          lastSide: side,
-        };
-        values.set(rule + key, held);
-      }
-      held.lastSide = side;
-      const { holders } = held;
-      if (holders[holders.length - 1] !== contact) holders.push(contact);
+  function hold(
+    rule: HeldValue['rule'],
+    key: string,
+    card: Contact,
+    side: number,
+  ) {
+    const values = rule === 'name' ? names : lines;
+    const held = values.get(key);
+    if (!held) {
+      values.set(key, {
+        rule,
+        key,
+        holders: [card],
+        firstSide: side,
+        lastSide: side,
+      });
+      return;
     }
-    hold('name', personName(contact), nameKey(contact));
-    for (const { number } of contact.phones) {
-      hold('phone', number, phoneKey(number));
-    }
-    for (const { address } of contact.emails) {
-      hold('email', address, emailKey(address));
-    }
+    if (held.lastSide === held.firstSide && side !== held.firstSide)
+      equal.push(held);
+    held.lastSide = side;
+    if (held.holders.at(-1) !== card) held.holders.push(card);
   }
-  sides.forEach((cards, side) => cards.forEach(card => read(card, side)));
+  sides.forEach((cards, side) => {
+    for (const { card, name, lines: own } of cards) {
+      if (name) hold('name', name, card, side);
+      for (const line of own)
+        hold(isEmailLine(line) ? 'email' : 'phone', line, card, side);
+    }
+  });
 
-  const all = [...values.values()];
-  const equal = all
-    .filter(held => held.firstSide !== held.lastSide)
-    .map(({ rule, value, holders }) => ({
-      rule,
-      value,
-      contactIds: holders.map(contact => contact.id),
-    }));
-  const similar = pairsOf(all.filter(held => held.rule === 'name'))
-    .filter(([a, b]) => a.firstSide !== b.lastSide && areSimilar(a.key, b.key))
-    .map(([a, b]) =>
-      similarNames(a.holders[0], b.holders[b.holders.length - 1]),
-    );
-  return [...equal, ...similar];
+  const similar = pairsOf([...names.values()]).filter(
+    ([a, b]) =>
+      (a.firstSide !== b.lastSide || a.lastSide !== b.firstSide) &&
+      areSimilar(a.key, b.key),
+  );
+  return { equal, similar };
+}
+
+function firstSpelling({ key, rule, holders: [card] }: HeldValue) {
+  if (rule === 'name') return personName(card);
+  const phone = card.phones.find(({ number }) => phoneKey(number) === key);
+  const email = card.emails.find(({ address }) => emailLine(address) === key);
+  return phone?.number ?? email?.address ?? key;
+}
+
+/** The rules that join the cards of one side with those of another. */
+export function rulesBetween(sides: Sides): Rule[] {
+  const { equal, similar } = matchesBetween(sides);
+  return RULES.filter(rule =>
+    rule === 'similarName'
+      ? similar.length > 0
+      : equal.some(held => held.rule === rule),
+  );
+}
+
+/** The values by which they do. */
+export function evidenceBetween(sides: Sides): Evidence[] {
+  const { equal, similar } = matchesBetween(sides);
+  return [
+    ...equal.map(held => ({
+      rule: held.rule,
+      value: firstSpelling(held),
+      contactIds: held.holders.map(contact => contact.id),
+    })),
+    ...similar.map(([a, b]) => ({
+      rule: 'similarName' as const,
+      names: markNames([a.holders[0], b.holders[b.holders.length - 1]]),
+    })),
+  ];
 }

@@ -1,7 +1,6 @@
-import { nameKey } from '../contact/normalize';
-import type { Card, Contact } from '../contact/types';
+import type { Contact } from '../contact/types';
 import { addTo } from './collections';
-import { personOf } from './person';
+import type { Keyed } from './ruleKeys';
 import { findSimilarNames } from './similarNames';
 import { stretch, visit, type Steps } from './steps';
 
@@ -10,23 +9,27 @@ const MOST_CONTACTS_NAMED = 5;
 
 /** Finds the contacts that any duplicate rule joins directly to one of `cards`. */
 export function* indexLookalikes(
-  cards: readonly Card[],
-  contacts: readonly Contact[],
-): Steps<(card: Card) => Contact[]> {
-  const byName = new Map<string, Contact[]>();
-  const byLine = new Map<string, Contact[]>();
-  function add(contact: Contact) {
-    addTo(byName, nameKey(contact), contact);
-    personOf(contact).lines.forEach(line => addTo(byLine, line, contact));
+  cards: readonly Keyed[],
+  contacts: readonly Keyed<Contact>[],
+): Steps<(card: Keyed) => Keyed<Contact>[]> {
+  const byName = new Map<string, Keyed<Contact>[]>();
+  const byLine = new Map<string, Keyed<Contact>[]>();
+  const sought = new Set<string>();
+  const seek = ({ lines }: Keyed) => lines.forEach(line => sought.add(line));
+  function add(contact: Keyed<Contact>) {
+    if (contact.name) addTo(byName, contact.name, contact);
+    for (const line of contact.lines) {
+      if (sought.has(line)) addTo(byLine, line, contact);
+    }
   }
-  yield* stretch(0, 50, visit(contacts, add));
-  byName.delete('');
+  yield* stretch(0, 10, visit(cards, seek));
+  yield* stretch(10, 50, visit(contacts, add));
 
   const allNames = new Set(byName.keys());
   yield* stretch(
     50,
     60,
-    visit(cards, card => allNames.add(nameKey(card))),
+    visit(cards, card => allNames.add(card.name)),
   );
   const names = [...allNames];
   const isOnPhone = (name: number) => name < byName.size;
@@ -43,12 +46,12 @@ export function* indexLookalikes(
   }
   yield* stretch(60, 100, findSimilarNames(names, link));
 
-  const firstFew = (all: Contact[] = []) => all.slice(0, MOST_CONTACTS_NAMED);
-  return card => {
-    const name = nameKey(card);
+  const firstFew = (all: Keyed<Contact>[] = []) =>
+    all.slice(0, MOST_CONTACTS_NAMED);
+  return ({ name, lines }) => {
     const found = [
       byName.get(name),
-      ...Array.from(personOf(card).lines, line => byLine.get(line)),
+      ...lines.map(line => byLine.get(line)),
       ...(similar.get(name) ?? []).map(other => byName.get(other)),
     ];
     return firstFew([...new Set(found.flatMap(all => firstFew(all)))]);

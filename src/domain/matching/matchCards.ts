@@ -6,6 +6,7 @@ import { doubtsAbout, type SharedLines } from './doubts';
 import { identicalKey } from './identicalKey';
 import { indexLookalikes } from './lookalikes';
 import { fullNamesOf, personOf } from './person';
+import { withKeys, type Keyed } from './ruleKeys';
 import { stretch, visit, type Steps } from './steps';
 import type { Doubt } from './types';
 
@@ -16,7 +17,7 @@ export type CardMatch =
   | { kind: 'alreadyHere'; contact: Contact; isIdentical: boolean }
   | { kind: 'maybeSomeoneElse'; contacts: Contact[]; doubts: Doubt[] };
 
-type Matches = (CardMatch | undefined)[];
+type Matches = (Extract<CardMatch, { kind: 'alreadyHere' }> | undefined)[];
 
 const CARDS_PER_STEP = 32;
 
@@ -69,18 +70,17 @@ function createPairing(
   taken: Set<Contact>,
 ) {
   function keysOf(card: Card) {
-    const person = personOf(card);
+    const person = personOf(withKeys(card));
     const lines = [...person.lines].filter(line => !shared.has(line));
     return new Set([...lines, ...fullNamesOf(person)]);
   }
-  let offer: ReturnType<typeof createOffers> | undefined;
+  const offer = createOffers(indexBy(contacts, keysOf), taken);
 
   return (card: Card): Contact | undefined => {
-    offer ??= createOffers(indexBy(contacts, keysOf), taken);
     const keys = keysOf(card);
     const common = (contact: Contact) => inBoth(keys, keysOf(contact)).length;
     return [...keys]
-      .flatMap(key => offer?.(key) ?? [])
+      .flatMap(key => offer(key) ?? [])
       .sort(
         (a, b) =>
           Number(taken.has(a)) - Number(taken.has(b)) || common(b) - common(a),
@@ -100,28 +100,44 @@ export function* matchCards(
     30,
     matchIdentical(cards, contacts, taken),
   );
-  const open = cards.filter((_, at) => !identical[at]);
-  if (open.length === 0) return identical.flatMap(match => match ?? []);
+  if (identical.every(match => match !== undefined)) return identical;
 
+  const onPhone = new Map<Card, Keyed<Contact>>();
+  const open = new Map<Card, Keyed>();
   // The file's cards are divided too: they may show that a line is a family's,
   // or that a contact fits two people. A card's identical contact takes its place in
   // the file's order, so that restoring the file does not change the division.
-  const everyone = new Set<Card>(contacts.filter(one => !taken.has(one)));
-  identical.forEach((match, at) =>
-    everyone.add(match?.kind === 'alreadyHere' ? match.contact : cards[at]),
-  );
-  const division = dividePeople([...everyone], () => false);
-  const { people, shared } = yield* stretch(30, 60, division);
-  const lookalikesOf = yield* stretch(60, 80, indexLookalikes(open, contacts));
-
-  const isOpen = new Set(open);
-  const isContact = (card: Card): card is Contact => !isOpen.has(card);
-  const pairings = new Map<Card, ReturnType<typeof createPairing>>();
-  for (const person of people) {
-    if (person.cards.length === 1) continue;
-    const pair = createPairing(person.cards.filter(isContact), shared, taken);
-    person.cards.forEach(card => pairings.set(card, pair));
+  const everyone = new Set<Keyed>();
+  function addContact(contact: Contact) {
+    const keyed = withKeys(contact);
+    onPhone.set(contact, keyed);
+    if (!taken.has(contact)) everyone.add(keyed);
   }
+  function addCard(card: Card, at: number) {
+    const standIn = identical[at] && onPhone.get(identical[at].contact);
+    const keyed = standIn ?? open.get(card) ?? withKeys(card);
+    if (!standIn) open.set(card, keyed);
+    everyone.add(keyed);
+  }
+  yield* stretch(30, 38, visit(contacts, addContact));
+  yield* stretch(38, 40, visit(cards, addCard));
+  const division = dividePeople([...everyone], () => false);
+  const { people, shared } = yield* stretch(40, 60, division);
+  const lookalikesOf = yield* stretch(
+    60,
+    78,
+    indexLookalikes([...open.values()], [...onPhone.values()]),
+  );
+
+  const pairings = new Map<Card, ReturnType<typeof createPairing>>();
+  function addPairing(person: Keyed[]) {
+    if (!person.some(({ card }) => open.has(card))) return;
+    const own = person.flatMap(({ card }) => onPhone.get(card)?.card ?? []);
+    if (own.length === 0) return;
+    const pair = createPairing(own, shared, taken);
+    person.forEach(({ card }) => pairings.set(card, pair));
+  }
+  yield* stretch(78, 80, visit(people, addPairing));
 
   function match(card: Card): CardMatch {
     const contact = pairings.get(card)?.(card);
@@ -129,14 +145,16 @@ export function* matchCards(
       taken.add(contact);
       return { kind: 'alreadyHere', contact, isIdentical: false };
     }
-    const lookalikes = lookalikesOf(card);
+    const keyed = withKeys(card);
+    const lookalikes = lookalikesOf(keyed);
     if (lookalikes.length === 0) return { kind: 'missing' };
+    const person = personOf(keyed);
     const doubts = lookalikes.flatMap(other =>
-      doubtsAbout(personOf(card), personOf(other), shared),
+      doubtsAbout(person, personOf(other), shared),
     );
     return {
       kind: 'maybeSomeoneElse',
-      contacts: lookalikes,
+      contacts: lookalikes.map(other => other.card),
       doubts: [...new Set(doubts)],
     };
   }

@@ -1,6 +1,7 @@
 import type { Contact } from '../contact/types';
 import type { KeptApart } from './differentPeople';
 import { evidenceBetween } from './evidence';
+import { withKeys } from './ruleKeys';
 import type { Doubt, Evidence, ReviewItem } from './types';
 
 /** A review item as it stands after the answers given since its scan. */
@@ -17,7 +18,7 @@ export interface OpenItem {
 export function openItem(
   { id, people, contactIds, doubts, rules }: ReviewItem,
   today: (contactId: string) => Contact | undefined,
-  keptApart: KeptApart,
+  keptApart: KeptApart<Contact>,
 ): OpenItem | undefined {
   const contacts: Contact[] = [];
   function admit(contactId: string) {
@@ -31,7 +32,7 @@ export function openItem(
     .map(ids => ids.flatMap(admit))
     .filter(side => side.length > 0);
   if (sides.length < 2) return undefined;
-  const evidence = evidenceBetween(sides);
+  const evidence = evidenceBetween(sides.map(side => side.map(withKeys)));
   const matchIsGone = rules.length > 0 && evidence.length === 0;
   return matchIsGone ? undefined : { id, contacts, sides, evidence, doubts };
 }

@@ -1,16 +1,12 @@
 import { isMobileLabel } from '../contact/labels';
-import {
-  emailKey,
-  normalizeName,
-  phoneDigits,
-  phoneKey,
-} from '../contact/normalize';
+import { normalizeName, phoneDigits, phoneKey } from '../contact/normalize';
 import type { Card, PartialDate } from '../contact/types';
 import { readName, type Name } from './readName';
+import { emailLine, type Keyed } from './ruleKeys';
 
 /** What the cards of one person say about who they are. */
 export interface Person<Source extends Card = Card> {
-  cards: Source[];
+  cards: Keyed<Source>[];
   names: Name[];
   birthdays: PartialDate[];
   /** The normalized phones and emails that can match. */
@@ -23,11 +19,6 @@ const MOBILE = 'mobile';
 const UNLABELLED_PHONE = 'phone:';
 const NONE: ReadonlySet<string> = new Set();
 
-/** The mark keeps an email made of digits from meeting a phone. */
-const EMAIL_MARK = '@';
-
-export const isEmailLine = (line: string) => line.startsWith(EMAIL_MARK);
-
 export const mobilesOf = (person: Person) => person.details.get(MOBILE) ?? NONE;
 
 /** Where no number is called a mobile, one without a label probably is. */
@@ -37,7 +28,7 @@ export const likelyMobilesOf = ({ details }: Person) =>
 export const fullNamesOf = (person: Person) =>
   person.names.flatMap(name => name.full ?? []);
 
-function addDetail({ details }: Person, kind: string, value: string) {
+function addDetail({ details }: Person, kind: string, value?: string) {
   if (value)
     details.set(kind, (details.get(kind) ?? new Set<string>()).add(value));
 }
@@ -50,26 +41,25 @@ export const nobody = <Source extends Card>(): Person<Source> => ({
   details: new Map(),
 });
 
-export function personOf<Source extends Card>(card: Source): Person<Source> {
-  const person = nobody<Source>();
-  const name = readName(card);
-  person.cards.push(card);
-  if (name) person.names.push(name);
-  if (card.birthday) person.birthdays.push(card.birthday);
+export function personOf<Source extends Card>(keyed: Keyed<Source>) {
+  const { card } = keyed;
+  const name = readName(keyed);
+  const person: Person<Source> = {
+    cards: [keyed],
+    names: name ? [name] : [],
+    birthdays: card.birthday ? [card.birthday] : [],
+    lines: new Set(keyed.lines),
+    details: new Map(),
+  };
   if (card.company) addDetail(person, 'company', normalizeName(card.company));
   for (const { label, number } of card.phones) {
-    const line = phoneKey(number);
-    if (line) person.lines.add(line);
     const kind = isMobileLabel(label)
       ? MOBILE
       : UNLABELLED_PHONE + (label === 'other' ? '' : label);
-    addDetail(person, kind, line ?? phoneDigits(number));
+    addDetail(person, kind, phoneKey(number) ?? phoneDigits(number));
   }
   for (const { label, address } of card.emails) {
-    const line = EMAIL_MARK + emailKey(address);
-    if (line === EMAIL_MARK) continue;
-    person.lines.add(line);
-    addDetail(person, `email:${label}`, line);
+    addDetail(person, `email:${label}`, emailLine(address));
   }
   return person;
 }

@@ -1,6 +1,6 @@
 import { isFamilyNameFirst } from '../contact/names';
-import { nameKey, normalizeName } from '../contact/normalize';
-import type { Card } from '../contact/types';
+import { normalizeName } from '../contact/normalize';
+import type { Keyed } from './ruleKeys';
 
 /** A name in normalized words, without punctuation. */
 export interface Name {
@@ -21,10 +21,17 @@ export interface Name {
   isSyllabic: boolean;
 }
 
-const GENERATION = /^(jr|sr|jnr|snr|junior|senior|ii|iii|iv|filho|neto)$/;
+const GENERATIONS = 'jr|sr|jnr|snr|junior|senior|ii|iii|iv|filho|neto';
+const PUNCTUATION = '.,()·・-';
+const GENERATION = new RegExp(`^(${GENERATIONS})$`);
+const WORDS = new RegExp(`[^ ${PUNCTUATION}]+`, 'g');
+const TRIMMINGS = new RegExp(`[ ${PUNCTUATION}]|\\b(?:${GENERATIONS})\\b`, 'g');
+
+/** Equal for cards with the same full name, and much quicker than reading it. */
+export const bareName = ({ name }: Keyed) => name.replace(TRIMMINGS, '');
 
 const wordsOf = (text?: string): string[] =>
-  (text && normalizeName(text).match(/[^ .,()·・-]+/g)) || [];
+  (text && normalizeName(text).match(WORDS)) || [];
 
 const shortSuffix = (word: string) =>
   word.replace(/^(j|s)(unio|enio|n)r$/, '$1r');
@@ -35,7 +42,7 @@ export const hasBothParts = (name: Name) =>
 export const namesGeneration = (name: Name) => GENERATION.test(name.suffix);
 
 /** Undefined for a card with no name, no nickname and no company. */
-export function readName(card: Card): Name | undefined {
+export function readName({ card, name: matched }: Keyed): Name | undefined {
   let given = wordsOf(card.givenName);
   const family = wordsOf(card.familyName);
   const suffixes = wordsOf(card.nameSuffix);
@@ -59,8 +66,7 @@ export function readName(card: Card): Name | undefined {
 
   const title = wordsOf(card.namePrefix).join('');
   const suffix = suffixes.map(shortSuffix).join('');
-  const matched = nameKey(card);
-  const key = [matched, title, given, family, suffix, isCompany].join('\n');
+  const key = `${matched}\n${title}\n${given.join()}\n${family.join()}\n${suffix}\n${isCompany}`;
   return {
     key,
     matched,

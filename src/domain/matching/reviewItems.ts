@@ -1,14 +1,14 @@
-import { nameKey } from '../contact/normalize';
 import type { Contact, Container } from '../contact/types';
-import { addTo, indexBy, pairsOf } from './collections';
+import { addTo, pairsOf } from './collections';
 import { describeGroup } from './describeGroup';
 import type { KeptApart } from './differentPeople';
 import { dividePeople } from './dividePeople';
-import type { Person } from './person';
+import type { Keyed } from './ruleKeys';
 import { stretch, visit, type Steps } from './steps';
 import type { DuplicateSet, ReviewItem } from './types';
 
-type Member = Person<Contact>;
+/** The cards of one person. */
+type Member = Keyed<Contact>[];
 
 /** A household fits in one item; an office is dealt out over several. */
 const MOST_PEOPLE_AN_ITEM = 6;
@@ -17,7 +17,7 @@ const ITEMS_PER_STEP = 8;
 /** Like names sit together, and each run starts with the last of the one before. */
 function* shortRuns(people: Member[]): Steps<Member[][]> {
   const byName = new Map<string, Member[]>();
-  yield* visit(people, one => addTo(byName, nameKey(one.cards[0]), one));
+  yield* visit(people, one => addTo(byName, one[0].name, one));
   const sorted = [...byName.keys()]
     .sort()
     .flatMap(key => byName.get(key) ?? []);
@@ -32,10 +32,12 @@ function* shortRuns(people: Member[]): Steps<Member[][]> {
 function* doubtfulGroups(
   { links }: DuplicateSet,
   people: readonly Member[],
-  keptApart: KeptApart,
+  keptApart: KeptApart<Keyed<Contact>>,
 ): Steps<Member[][]> {
   if (people.length === 1) return [];
-  const owners = indexBy(people, person => person.cards);
+  const owners = new Map<Keyed, Member>();
+  for (const person of people)
+    for (const card of person) owners.set(card, person);
   const groups: Member[][] = [];
   const groupsWith = new Map<Member, Member[][]>();
 
@@ -50,7 +52,7 @@ function* doubtfulGroups(
 
   function addRun(run: Member[]) {
     const pairs = pairsOf(run);
-    const open = pairs.filter(([a, b]) => !keptApart(a.cards, b.cards));
+    const open = pairs.filter(([a, b]) => !keptApart(a, b));
     if (open.length === pairs.length) add(run);
     else open.forEach(add);
   }
@@ -58,7 +60,7 @@ function* doubtfulGroups(
   const crowds: Member[][] = [];
   yield* visit(links, holders => {
     const linked = [
-      ...new Set(holders.flatMap(card => owners.get(card) ?? [])),
+      ...new Set(holders.map(card => owners.get(card) ?? [card])),
     ];
     if (linked.length > MOST_PEOPLE_AN_ITEM) crowds.push(linked);
     else if (linked.length > 1) addRun(linked);
@@ -75,9 +77,9 @@ function* doubtfulGroups(
 export function* reviewItemsOf(
   set: DuplicateSet,
   containers: readonly Container[],
-  keptApart: KeptApart,
+  keptApart: KeptApart<Keyed<Contact>>,
 ): Steps<ReviewItem[]> {
-  const division = dividePeople(set.contacts, keptApart);
+  const division = dividePeople(set.members, keptApart);
   const { people, shared } = yield* stretch(0, 30, division);
   const doubtful = yield* stretch(
     30,
@@ -86,9 +88,9 @@ export function* reviewItemsOf(
   );
   const items: ReviewItem[] = [];
   const describe = (group: Member[]) =>
-    items.push(describeGroup(group, set.id, shared, containers));
+    items.push(describeGroup(group, shared, containers));
   const groups = people
-    .filter(person => person.cards.length > 1)
+    .filter(person => person.length > 1)
     .map(person => [person])
     .concat(doubtful);
   yield* stretch(40, 100, visit(groups, describe, ITEMS_PER_STEP));

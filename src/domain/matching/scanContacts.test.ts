@@ -145,7 +145,7 @@ test('the items explain themselves and add up to the sets', () => {
       const { items } = scan(cards);
       const sets = finish(findDuplicateSets(numbered(cards)));
       expect(sorted(wholeSetGroups(items, []))).toEqual(
-        sorted(sets.map(set => set.contacts.map(({ id }) => id))),
+        sorted(sets.map(set => set.members.map(one => one.card.id))),
       );
       expect(items.filter(item => item.rules.length === 0)).toEqual([]);
       expect(new Set(items.map(item => item.id)).size).toBe(items.length);

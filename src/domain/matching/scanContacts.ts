@@ -3,10 +3,11 @@ import type { Card, Contact, Container } from '../contact/types';
 import { keepApart } from './differentPeople';
 import { findDuplicateSets } from './duplicateSets';
 import { reviewItemsOf } from './reviewItems';
+import type { Keyed } from './ruleKeys';
 import { stretch, visit, type Steps } from './steps';
 import type { DifferentPair, ReviewItem } from './types';
 
-export interface Scan {
+interface Scan {
   /** No contact is in two clear items. One that needs a look may share contacts with any. */
   items: ReviewItem[];
   /** Contact ids. */
@@ -44,12 +45,15 @@ export function* scanContacts(
   yield* stretch(0, 2, visit(contacts, sort));
   const sets = yield* stretch(2, 30, findDuplicateSets(writable));
 
-  const keptApart = keepApart(differentPairs);
-  const cardCount = sets.reduce((sum, set) => sum + set.contacts.length, 0);
+  const keptApart = keepApart(
+    differentPairs,
+    ({ card }: Keyed<Contact>) => card.id,
+  );
+  const cardCount = sets.reduce((sum, set) => sum + set.members.length, 0);
   let percent = 30;
   for (const set of sets) {
     const from = percent;
-    percent = Math.min(100, from + (70 * set.contacts.length) / cardCount);
+    percent = Math.min(100, from + (70 * set.members.length) / cardCount);
     const review = reviewItemsOf(set, containers, keptApart);
     const items = yield* stretch(from, percent, review);
     items.forEach(item => scan.items.push(item));

@@ -1,5 +1,6 @@
 import type { Contact } from '../contact/types';
 import type { Range } from '../search/ranges';
+import type { Keyed } from './ruleKeys';
 
 export const RULES = ['name', 'similarName', 'phone', 'email'] as const;
 
@@ -7,13 +8,10 @@ export type Rule = (typeof RULES)[number];
 
 /** Contacts that the rules join, directly or in a chain. They may be several people. */
 export interface DuplicateSet {
-  /** The id of its first contact. */
-  id: string;
   /** At least two, in the address book's order. */
-  contacts: Contact[];
-  rules: Rule[];
+  members: Keyed<Contact>[];
   /** What holds it together: the holders of each shared value, and pairs of similar names. */
-  links: Contact[][];
+  links: Keyed<Contact>[][];
 }
 
 /** Why cards that match may not be one person, or should not be merged unseen. */
@@ -59,7 +57,6 @@ export type Evidence =
 export interface ReviewItem {
   /** The same from scan to scan while its contacts are. */
   id: string;
-  setId: string;
   contactIds: string[];
   /** `contactIds`, with the cards that are plainly one person together. */
   people: string[][];

@@ -27,7 +27,10 @@ export function reviewSets(core: Core, items: readonly ReviewItem[]) {
   return {
     /** The first item from this position on that still needs an answer. */
     async turnFrom(start: number): Promise<Turn | undefined> {
-      const keptApart = keepApart(await readDifferentPairs(core));
+      const keptApart = keepApart(
+        await readDifferentPairs(core),
+        ({ id }: Contact) => id,
+      );
       for (let position = start; position < items.length; position++) {
         const item = openItem(items[position], today, keptApart);
         if (item) return { position, item };
