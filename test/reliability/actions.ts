@@ -25,7 +25,7 @@ import { everyone } from '../support/batchPlans';
 import { card } from '../support/people';
 import { anyPick, choice, pick, pickSome, somePicks } from './choices';
 import type { Oracle, Terms } from './oracle';
-import { isAbout, STAR, tokensOf } from './sight';
+import { isAbout, STAR } from './sight';
 import { anyName, GROUPS, isPhoto, tokensIn, type Mint } from './tokens';
 
 interface Screen {
@@ -50,7 +50,7 @@ export const edit = action(
     part: fc.constantFrom('name', 'newPhone', 'phone', 'jobTitle'),
     name: anyName,
   },
-  ({ core, mint, sight }, { who, part, name }) => {
+  ({ core, mint }, { who, part, name }) => {
     const contact = pick(everyone(core).filter(canDelete), who);
     if (!contact) return undefined;
     const before = formOf(contact);
