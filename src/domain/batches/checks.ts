@@ -1,5 +1,5 @@
 import type { CardField } from '../contact/card';
-import { hashCard } from '../contact/fingerprint';
+import { cardKey } from '../contact/fingerprint';
 import { displayName } from '../contact/names';
 import type { Card, ContactRecord } from '../contact/types';
 import { mergeCards } from '../merging/mergeCards';
@@ -21,7 +21,7 @@ export function admitStep(
   const name = stepName(step);
   const hasChanged = recordsOf(step).some(({ id, card }) => {
     const now = today.get(id);
-    return !now || hashCard(now.card) !== hashCard(card);
+    return !now || cardKey(now.card) !== cardKey(card);
   });
   if (hasChanged) return { exception: { name, reason: 'changed' } };
 

@@ -1,4 +1,4 @@
-import { hashCard } from '../contact/fingerprint';
+import { cardKey } from '../contact/fingerprint';
 import type { ContactRecord } from '../contact/types';
 import { photoKey } from '../merging/mergeCards';
 import { missingValues } from '../merging/missingValues';
@@ -28,7 +28,7 @@ export interface UndoStep {
 }
 
 const isAsBefore = (before: ContactRecord, now: ContactRecord) =>
-  hashCard(before.card) === hashCard(now.card) &&
+  cardKey(before.card) === cardKey(now.card) &&
   before.systemStarred === now.systemStarred;
 
 const hasPhotoOf = ({ card: { photo } }: ContactRecord, now: ContactRecord) =>

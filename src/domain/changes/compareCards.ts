@@ -4,13 +4,11 @@ import {
   SINGLE_FIELDS,
   type CardField,
 } from '../contact/card';
-import { hashCard, valueKey } from '../contact/fingerprint';
+import { cardKey, valueKey } from '../contact/fingerprint';
 import { refKeys, refName } from '../contact/personRef';
 import type { Card } from '../contact/types';
 import type { CardEntry } from '../vcard/types';
 import { pairOff } from './pairOff';
-
-const PAIRS_PER_STEP = 32;
 
 /** A contact in a backup or on the phone. */
 export interface Version extends CardEntry {
@@ -64,6 +62,14 @@ export function fieldChanges(was: Version, now: Version): FieldChange[] {
   ];
 }
 
+function versionKey(version: Version) {
+  const { card, photoKey } = version;
+  return (
+    cardKey(card.photo ? { ...card, photo: undefined } : card) +
+    JSON.stringify([photoKey, placementOf(version)])
+  );
+}
+
 interface Comparison<Saved, Current> {
   deleted: readonly Saved[];
   changed: readonly { was: Saved; now: Current }[];
@@ -78,28 +84,19 @@ export function* compareCards<Saved extends Version, Current extends Version>(
   saved: readonly Saved[],
   current: readonly Current[],
 ): Generator<void, Comparison<Saved, Current>> {
-  const hashes = new Map<Version, string>();
-  function hashOf(version: Version) {
-    const hash =
-      hashes.get(version) ??
-      hashCard({ ...version.card, photo: undefined }) +
-        JSON.stringify([version.photoKey, placementOf(version)]);
-    hashes.set(version, hash);
-    return hash;
-  }
-
-  const { pairs, deleted, added } = yield* pairOff(saved, current, [
-    (version: Version) => [hashOf(version)],
-    ({ card }) => refKeys(card).map(key => `${refName(card)}\n${key}`),
-    ({ card }) => [refName(card)].filter(Boolean),
-    // Renamed. One shared number would not do: it may be a family's landline.
-    ({ card }) => [refKeys(card).sort().join()].filter(Boolean),
+  const unlike = yield* pairOff(saved, current, [
+    (version: Version) => [versionKey(version)],
   ]);
-
-  const changed: { was: Saved; now: Current }[] = [];
-  for (const [index, [was, now]] of pairs.entries()) {
-    if (hashOf(was) !== hashOf(now)) changed.push({ was, now });
-    if (index % PAIRS_PER_STEP === 0) yield;
-  }
-  return { deleted, changed, added };
+  const { pairs, deleted, added } = yield* pairOff(
+    unlike.deleted,
+    unlike.added,
+    [
+      ({ card }: Version) =>
+        refKeys(card).map(key => `${refName(card)}\n${key}`),
+      ({ card }) => [refName(card)].filter(Boolean),
+      // Renamed. One shared number would not do: it may be a family's landline.
+      ({ card }) => [refKeys(card).sort().join()].filter(Boolean),
+    ],
+  );
+  return { deleted, changed: pairs.map(([was, now]) => ({ was, now })), added };
 }

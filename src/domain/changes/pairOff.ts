@@ -1,3 +1,5 @@
+import { addTo } from '../matching/collections';
+
 const ITEMS_PER_STEP = 64;
 
 interface Pairing<Before, After> {
@@ -26,11 +28,7 @@ export function* pairOff<Item, Before extends Item, After extends Item>(
     // Filled backwards, so that popping pairs equals in their order.
     const waiting = new Map<string, After[]>();
     for (const item of [...added].reverse()) {
-      for (const key of keysOf(item)) {
-        const queue = waiting.get(key);
-        if (queue) queue.push(item);
-        else waiting.set(key, [item]);
-      }
+      for (const key of keysOf(item)) addTo(waiting, key, item);
       if (++work % ITEMS_PER_STEP === 0) yield;
     }
 

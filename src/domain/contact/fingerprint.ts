@@ -31,7 +31,7 @@ export function valueKey(value: unknown): string {
 }
 
 /** Changes when any field does. A stored photo counts by its fingerprint. */
-export function hashCard(card: Card): string {
+export function cardKey(card: Card): string {
   const { photo } = card;
   const picture = photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
   let text = '';
@@ -42,5 +42,7 @@ export function hashCard(card: Card): string {
       continue;
     text += `\n${i}${valueKey(value)}`;
   }
-  return hashText(text);
+  return text;
 }
+
+export const hashCard = (card: Card) => hashText(cardKey(card));
