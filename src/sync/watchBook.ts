@@ -6,7 +6,7 @@ const SETTLE_MS = 600;
 
 /** A failure shows in the book's own state, so there is nothing to throw. */
 export const refreshBook = (core: Core) =>
-  readBook(core).then(
+  readBook(core, { forScreen: true }).then(
     () => {},
     () => {},
   );

@@ -50,17 +50,25 @@ function showEarly({ book }: Core, records: ContactRecord[]) {
   );
 }
 
-async function readContacts(core: Core, { signal, onProgress }: JobOptions) {
+interface ReadOptions extends JobOptions {
+  /** A screen is waiting, so the first read shows some contacts early. */
+  forScreen?: boolean;
+}
+
+async function readContacts(
+  core: Core,
+  { signal, onProgress, forScreen }: ReadOptions,
+) {
   const { addressBook } = core.services;
-  const isFirstRead = core.book.getState().status === 'loading';
-  if (isFirstRead) {
+  const showsEarly = forScreen && core.book.getState().status === 'loading';
+  if (showsEarly) {
     const starred = core.favorites.getState().flatMap(star => star.recordIds);
     showEarly(core, await addressBook.readRecords(starred));
   }
   const pace = createPacer(signal);
   const records: ContactRecord[] = [];
   await addressBook.readAll(async (page, total) => {
-    if (isFirstRead && records.length === 0) {
+    if (showsEarly && records.length === 0) {
       showEarly(core, page);
       // The first rows are drawn before the rest competes for the thread.
       if (page.length < total) await letScreenSettle();
@@ -86,7 +94,7 @@ async function readContacts(core: Core, { signal, onProgress }: JobOptions) {
  */
 export const readBook = (
   core: Core,
-  job: JobOptions = {},
+  job: ReadOptions = {},
 ): Promise<BookState> =>
   core.readLock.runExclusive(async () => {
     const { book } = core;

@@ -6,5 +6,5 @@ import { readBook } from './readBook';
 export async function requestAccess(core: Core) {
   const access = await core.services.addressBook.requestAccess();
   core.book.setState({ access });
-  if (canRead(access)) await readBook(core);
+  if (canRead(access)) await readBook(core, { forScreen: true });
 }

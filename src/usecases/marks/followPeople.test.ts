@@ -156,7 +156,7 @@ test('at a cold start the favorites are there before the address book is read', 
     jest
       .spyOn(phone.services.addressBook, 'readAll')
       .mockImplementation(async () => resolve(namesOn(core)));
-    readBook(core);
+    readBook(core, { forScreen: true });
   });
   expect(early).toEqual(['Ada Twin', 'Di Moss']);
 });
