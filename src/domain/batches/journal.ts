@@ -1,4 +1,5 @@
 import type { Marks } from '../contact/marks';
+import { oncePerContact } from '../contact/oncePerContact';
 import {
   refKeys,
   refName,
@@ -75,6 +76,9 @@ export interface Journal {
   state?: BatchSummary['state'];
 }
 
+// A batch traces a card when it plans, reads back, and looks for it again.
+const printOf = oncePerContact(refPrint);
+
 export const traceOf = ({
   id,
   containerId,
@@ -84,7 +88,7 @@ export const traceOf = ({
   containerId,
   name: refName(card),
   keys: refKeys(card),
-  print: refPrint(card),
+  print: printOf(card),
   photoPrint:
     card.photo?.kind === 'stored' ? card.photo.fingerprint : undefined,
 });

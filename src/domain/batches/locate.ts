@@ -66,7 +66,8 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
   function addWrites({ writes }: JournalStep, fate?: 'planned') {
     for (const { before, after } of writes) {
       const formerPrint = before && traceOf(before).print;
-      touched.push({ ...after, formerPrint, fate: before ? undefined : fate });
+      // With the spread first, V8 would give each copy a hidden class of its own.
+      touched.push({ formerPrint, fate: before ? undefined : fate, ...after });
     }
   }
   for (const step of journal.steps) {

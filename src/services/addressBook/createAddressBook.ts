@@ -59,9 +59,15 @@ export function createAddressBook({
     return ids.flatMap(id => byId.get(id) ?? []);
   }
 
+  // A restored card is fitted for its preview, its journal and its write.
+  const fittedCards = new WeakSet<Card>();
+
   function fit(card: Card): Card {
-    const fitted = mapping.fit(card);
-    return card.photo ? { ...fitted, photo: card.photo } : fitted;
+    if (fittedCards.has(card)) return card;
+    const fields = mapping.fit(card);
+    const fitted = card.photo ? { ...fields, photo: card.photo } : fields;
+    fittedCards.add(fitted);
+    return fitted;
   }
 
   async function bytesOf(photo: Photo) {
@@ -122,14 +128,15 @@ export function createAddressBook({
       ),
     async readAll(onPage) {
       const ids = await port.listRecordIds();
-      const read = new Set<string>();
+      const readIds: string[] = [];
       for (const page of pagesOf(ids, PAGE_SIZE)) {
         const records = await readPage(page);
-        for (const { id } of records) read.add(id);
+        for (const { id } of records) readIds.push(id);
         await onPage(records, ids.length);
       }
-      if (read.size === ids.length) return;
+      if (readIds.length === ids.length) return;
       // A record may be missing only because it was deleted during the read.
+      const read = new Set(readIds);
       const remaining = await port.listRecordIds();
       if (remaining.some(id => !read.has(id))) throw new Problem('shortRead');
     },

@@ -4,7 +4,7 @@ import type { Backup } from '../../repositories/backupCatalog';
 import { backupFolder } from '../../repositories/backupFolder';
 import { mapPaced } from '../../services/pacing';
 import type { Core } from '../../store/core';
-import { personOf } from './snapshot';
+import { identityHash } from '../marks/followPeople';
 
 /**
  * Records a loss when many of the backup's people are gone, and forgets
@@ -19,7 +19,7 @@ export async function trackLosses(
   const isAnyoneGone = known.losses.length + known.expected.length > 0;
   if (!isAnyoneGone && !since?.deleted.length) return;
 
-  const present = new Set(await mapPaced(contacts, personOf));
+  const present = new Set(await mapPaced(contacts, identityHash));
   const missing = (people: readonly string[]) =>
     people.filter(person => !present.has(person));
   let losses = known.losses
@@ -45,7 +45,7 @@ export async function trackLosses(
 /** Contacts that the user merged or deleted in the app have not vanished. */
 export const expectGone = ({ backups }: Core, contacts: readonly Contact[]) =>
   backups.lock.runExclusive(async () => {
-    const people = await mapPaced(contacts, personOf);
+    const people = await mapPaced(contacts, identityHash);
     await backups.watch.update(watch => ({
       ...watch,
       expected: watch.expected.concat(people),

@@ -9,8 +9,6 @@ import type { Core } from '../../store/core';
 import { identityHash } from '../marks/followPeople';
 import type { MarkedBook } from './bookEntries';
 
-export const personOf = oncePerContact(identityHash);
-
 const hashFields = oncePerContact(({ records }) =>
   records.map(record => hashCard(record.card)).join(),
 );
@@ -41,7 +39,7 @@ export async function takeSnapshot(
   const hashOf = createHasher(book);
   const hashById: ChangeSnapshot['hashById'] = {};
   await mapPaced(book.contacts, contact => {
-    hashById[contact.id] = `${hashOf(contact)} ${personOf(contact)}`;
+    hashById[contact.id] = `${hashOf(contact)} ${identityHash(contact)}`;
   });
   await backups.snapshot.update(() => ({
     backupId: id,
@@ -62,7 +60,7 @@ export async function changesSince(
     const { id } = contact;
     const hash = hashOf(contact);
     if (hashById[id]?.startsWith(`${hash} `)) return;
-    after.push({ id, hash, person: personOf(contact) });
+    after.push({ id, hash, person: identityHash(contact) });
   });
 
   const differing = new Set(after.map(print => print.id));

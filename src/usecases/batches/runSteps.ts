@@ -30,7 +30,7 @@ import {
 function operationsOf({ writes, deletes }: Step) {
   const systemStarred = deletes.some(each => each.systemStarred) || undefined;
   return writes.map(write => {
-    if (write.type === 'create') return { ...write, systemStarred };
+    if (write.type === 'create') return { systemStarred, ...write };
     const { record } = write;
     const gained = inheritedGroups(record, deletes);
     const systemGroups =

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { ReadBack } from '../../domain/batches/checks';
 import { onlyMarks } from '../../domain/batches/plan';
 import { missingValues } from '../../domain/merging/missingValues';
@@ -35,6 +36,10 @@ export async function writeCards(
   return operations.map(({ card }, index) => {
     const record = stored.get(ids[index]);
     if (!record) throw new Problem('writeFailed');
+    // Most cards come back as they went, and keep all that was derived from them.
+    if (isEqual(card, record.card)) {
+      return { record: { ...record, card }, dropped: [] };
+    }
     const dropped = missingValues(addressBook.fit(card), record.card);
     return { record, dropped };
   });

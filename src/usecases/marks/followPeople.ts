@@ -13,8 +13,9 @@ import type { Core } from '../../store/core';
 
 type ContactsById = ReadonlyMap<string, Contact>;
 
-export const identityHash = (contact: Contact) =>
-  hashText([refName(contact), ...refKeys(contact).sort()].join('\n'));
+export const identityHash = oncePerContact(contact =>
+  hashText([refName(contact), ...refKeys(contact).sort()].join('\n')),
+);
 
 const currentRef = oncePerContact(refTo);
 

@@ -38,14 +38,19 @@ function readCalendarDate(components: Partial<CalendarDate>) {
 
 export function readValues(values: IosValues): Card {
   const card = makeCard();
+  const lists: Record<IosList['field'], readonly unknown[]> = card;
   // Most cards use few of the keys, so only those are visited.
   for (const key in values) {
     const field = FIELDS_BY_KEY.get(key);
     const text = field && values[key as IosTextKey];
     if (text) card[field] = text;
     const list = LISTS_BY_KEY.get(key);
-    const entries = list && values[list.key]?.map(list.read).filter(Boolean);
-    if (entries) Object.assign(card, { [list.field]: entries });
+    const entries = list && values[list.key]?.map(list.read);
+    if (!entries) continue;
+    // A filtered array keeps room to grow, which would double a card's memory.
+    lists[list.field] = entries.includes(undefined)
+      ? entries.filter(Boolean)
+      : entries;
   }
   if (values.contactType === ORGANIZATION) card.isCompany = true;
   const birthday = values.birthday && readDate(values.birthday);
