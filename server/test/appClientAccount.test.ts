@@ -61,6 +61,14 @@ describe('the session', () => {
     expect(await keychainOf(app)).toBeUndefined();
   });
 
+  test('signing in to another account ends the session that it replaces', async () => {
+    const app = await startPhone();
+    const first = app.uid;
+    const second = await app.signIn(randomUUID());
+    await until(async () => !(await backend.countRows('sessions', first)));
+    expect((await refreshAccount(app.core)).uid).toBe(second);
+  });
+
   test('signing out needs no connection', async () => {
     const app = await startPhone();
     const backup = await app.uploadOne();

@@ -1,4 +1,4 @@
-import type { CodeProof, Me, SignIn } from '../../api/schemas';
+import type { CodeProof, Me, Session, SignIn } from '../../api/schemas';
 import { YEARLY_PRODUCT_ID } from '../../config/release';
 import { Problem } from '../../domain/problem';
 import { cloudListKey } from '../../store/cloudState';
@@ -8,22 +8,25 @@ import { callAs, requireAccount, requireOnline } from './calls';
 import { isFor, markLocal } from './cloudMarks';
 import { removeDownload } from './download';
 
+/** If the server is not told, the session runs out there: nobody has its token. */
+function revoke(core: Core, { token }: Session) {
+  if (!core.online.getState()) return;
+  core.cloud.api
+    .as(token)
+    .signOut()
+    .catch(() => {});
+}
+
 /** Clears away whatever belongs to an account other than the one signed in. */
 export async function forgetOtherAccounts(core: Core) {
-  const { account, api, queryClient, session } = core.cloud;
+  const { account, queryClient, session } = core.cloud;
   const uid = (await account.load())?.uid;
   await markLocal(core, backup => !uid || !isFor(uid, backup));
   // The keychain outlives an uninstall on iOS, and a new install starts signed out.
   const leftover = uid ? undefined : await session.read();
   if (leftover) {
     await session.remove();
-    // If the server is not told, the session runs out there: nobody has its token.
-    if (core.online.getState()) {
-      api
-        .as(leftover.token)
-        .signOut()
-        .catch(() => {});
-    }
+    revoke(core, leftover);
     queryClient.removeQueries({ queryKey: cloudListKey() });
     await removeDownload(core);
   }
@@ -49,7 +52,10 @@ export async function signIn(core: Core, proof: SignIn) {
           : { active: false, productId: YEARLY_PRODUCT_ID },
     }));
   const earlier = (await listBackups(core)).map(({ id }) => id);
+  // Signing in again is also the cure for a keychain entry that cannot be read.
+  const replaced = await session.read().catch(() => undefined);
   await session.write(opened);
+  if (replaced) revoke(core, replaced);
   await markLocal(core, backup => !isFor(uid, backup));
   queue.setState({ obstacle: undefined });
   await account.update(known => ({
