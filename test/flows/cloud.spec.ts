@@ -50,6 +50,107 @@ test('acceptance 6: cloud restore paywall', async ({ phone, secondPhone }) => {
   await expect.poll(secondPhone.names).toEqual(NAMES);
 });
 
+/** Ends on the Paywall, which Settings opened, with nobody signed in. */
+async function openPlan(phone: PhoneDriver) {
+  const cloud = await open(phone, { contacts });
+  await phone.tab('Tools');
+  await phone.tap('Settings');
+  await phone.tap('See the yearly plan');
+  return cloud;
+}
+
+/** The number of contacts in each backup that the server holds. */
+const inCloud = (phone: PhoneDriver) =>
+  phone.run(async ({ app: { core } }) => {
+    const api = core.cloud.api.as((await core.cloud.session.read())!.token);
+    return (await api.listBackups({})).backups.map(each => each.contactCount);
+  });
+
+const hasPaid = async (phone: PhoneDriver) =>
+  (await phone.run(({ phone }) => phone.services.billing.getEntitlement()))
+    .active;
+
+test('a new subscriber is asked for a first upload, and reminded until there is one', async ({
+  phone,
+}) => {
+  const cloud = await openPlan(phone);
+  const reminder = phone.shown('No cloud backups yet');
+  await phone.tap('Subscribe');
+  await cloud.signIn();
+  await phone.tap('Subscribe anyway', await phone.dialog());
+  await phone.see(phone.t('firstUpload.title'));
+  await phone.tap('Not now');
+  await phone.see(phone.t('account.signOut'));
+  await expect(reminder).toBeVisible();
+
+  await phone.restart();
+  await cloud.openBackups();
+  await expect(reminder).toBeVisible();
+  expect(await inCloud(phone)).toEqual([]);
+
+  await phone.tap('Upload to cloud');
+  await phone.tap('Back up and upload');
+  await expect(phone.shown('On this phone and in the cloud')).toBeVisible();
+  await expect(reminder).toBeHidden();
+  expect(await inCloud(phone)).toEqual([3]);
+});
+
+test('signing in to an empty account on the way to the store charges nothing unasked', async ({
+  phone,
+}) => {
+  const cloud = await openPlan(phone);
+  await phone.tap('Subscribe');
+  await cloud.signIn();
+  const dialog = await phone.dialog();
+  await expect(dialog).toContainText('This account has no backups to restore');
+  await phone.tap('Cancel', dialog);
+  await phone.see(phone.t('account.useAnother'));
+  expect(await hasPaid(phone)).toBe(false);
+
+  await phone.tap('Subscribe for');
+  await phone.tap('Back up and upload');
+  await phone.see(phone.t('upload.uploaded'));
+  expect(await inCloud(phone)).toEqual([3]);
+});
+
+test('someone who left an iPhone and signed in with Google is led to their backups before paying', async ({
+  phone,
+  secondPhone,
+}) => {
+  const email = freshAddress();
+  const iphone = await open(phone, { contacts });
+  await iphone.openBackups();
+  await phone.tap('Back up now');
+  await phone.tap('Upload to cloud', await iphone.openSheet());
+  await iphone.signInWithPlatform();
+  await phone.see(phone.t('addEmail.intro'));
+  await iphone.askForCode(email);
+  await iphone.enterMailedCode(email);
+  await phone.see(phone.t('upload.uploaded'));
+
+  const android = await open(secondPhone, {
+    platform: 'android',
+    contacts: [person('Voicemail', { mobile: '123' })],
+  });
+  const warning = secondPhone.shown('This account has no backups to restore');
+  await android.openBackups();
+  await secondPhone.tap('Restore from cloud');
+  await android.signIn();
+  await expect(warning).toBeInViewport();
+
+  await secondPhone.tap('Use another account');
+  await android.askForCode(email);
+  await android.enterMailedCode(email);
+  await secondPhone.see(secondPhone.t('paywall.title'));
+  await expect(warning).toBeHidden();
+  expect(await hasPaid(secondPhone)).toBe(false);
+
+  await secondPhone.tap('Subscribe');
+  await secondPhone.tap('Restore', await android.openSheet());
+  await secondPhone.tap('Restore 3 contacts');
+  await expect.poll(secondPhone.names).toEqual([...NAMES, 'Voicemail']);
+});
+
 test('the e-mail code explains each mistake beside its field', async ({
   phone,
 }) => {

@@ -39,6 +39,29 @@ scene('account', async (phone, capture) => {
   await capture('account-delete');
 });
 
+scene('first upload', async (phone, capture) => {
+  const { t, tap } = phone;
+  const cloud = await open(phone);
+  await phone.tab('Tools');
+  await tap(t('settings.title'));
+  await tap(t('cloud.seePlan'));
+  await capture('first-upload-paywall');
+  await subscribe(phone);
+  await cloud.signIn();
+  const dialog = await phone.dialog();
+  await capture('first-upload-empty-account');
+  await tap(t('paywall.subscribeAnyway'), dialog);
+  await phone.see(t('firstUpload.title'));
+  await capture('first-upload');
+  await tap(t('common.later'));
+  await phone.see(t('cloud.empty'));
+  await capture('first-upload-settings');
+  await tap(t('common.back'));
+  await cloud.openBackups();
+  await phone.see(t('cloud.empty'));
+  await capture('first-upload-backups');
+});
+
 scene('cloud backups', async (phone, capture) => {
   const { t, tap } = phone;
   const cloud = await open(phone, { platform: 'android' });

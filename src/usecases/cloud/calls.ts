@@ -54,3 +54,9 @@ export async function refreshAccount(core: Core) {
   }));
   return me;
 }
+
+export async function isCloudEmpty(core: Core) {
+  const { uid } = await requireAccount(core);
+  const page = await callAs(core, uid, api => api.listBackups({ limit: 1 }));
+  return page.backups.length === 0;
+}

@@ -58,10 +58,15 @@ export type SubscribeOutcome =
   | 'refused'
   | 'nothingToRestore';
 
-export async function subscribe(core: Core): Promise<SubscribeOutcome> {
+/** `mayCharge` has the last word before the store's sheet opens. */
+export async function subscribe(
+  core: Core,
+  mayCharge = async () => true,
+): Promise<SubscribeOutcome> {
   // Nobody pays while the server is away, or again in the other platform's store.
   const { uid, entitlement } = await refreshAccount(core);
   if (entitlement.active) return 'active';
+  if (!(await mayCharge())) throw new Problem('cancelled');
   const outcome = await askStore(core, store =>
     store.purchase(YEARLY_PRODUCT_ID, uid),
   );

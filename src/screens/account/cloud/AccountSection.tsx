@@ -20,6 +20,7 @@ import { useRoutes } from '../../../navigation/routes';
 import type { Account } from '../../../repositories/account';
 import { GUTTER, space } from '../../../theme';
 import { refreshAccount } from '../../../usecases/cloud/calls';
+import { EmptyCloudNotice } from './EmptyCloudNotice';
 import { LeavingRows } from './LeavingRows';
 import { usePlan } from './usePlan';
 
@@ -46,7 +47,7 @@ function Invitation() {
           compact
           variant="plain"
           label={t('cloud.seePlan')}
-          onPress={() => routes.navigate('Paywall')}
+          onPress={() => routes.navigate('Paywall', { browsing: true })}
         />
       </Stack>
     </Panel>
@@ -82,6 +83,7 @@ function Profile({ account }: { account: Account }) {
           ]}
         />
       )}
+      <EmptyCloudNotice />
       <Panel>
         <Stack row gap={space.md}>
           <IconBadge name="person" size={56} />
@@ -112,7 +114,7 @@ function Profile({ account }: { account: Account }) {
           icon="ribbon-outline"
           title={t('account.subscription')}
           subtitle={plan.hint}
-          onPress={() => routes.navigate('Paywall')}
+          onPress={() => routes.navigate('Paywall', { browsing: true })}
         />
         <Row
           icon="cloud-outline"

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CloudBackup } from '../../../api/schemas';
@@ -9,13 +8,12 @@ import {
   Notice,
   Skeleton,
 } from '../../../components/ui';
-import { useCloudBackups, useUpload } from '../../../hooks/useCloudBackups';
-import { useBook, useCore } from '../../../hooks/useCore';
-import { useAttempt } from '../../../hooks/useFeedback';
+import { useCloudBackups } from '../../../hooks/useCloudBackups';
+import { useBook } from '../../../hooks/useCore';
 import { describeError } from '../../../i18n/translator';
 import { useRoutes } from '../../../navigation/routes';
 import { GUTTER, space } from '../../../theme';
-import { backUpNow } from '../../../usecases/backups/backUpNow';
+import { BackUpAndUpload } from './BackUpAndUpload';
 import { CloudBackupCard } from './CloudBackupCard';
 import { CloudPicture } from './CloudPicture';
 import { Hero } from './Hero';
@@ -23,27 +21,20 @@ import { usePlan } from './usePlan';
 
 function NoBackups() {
   const { t } = useTranslation();
-  const core = useCore();
-  const attempt = useAttempt();
-  const upload = useUpload();
+  const routes = useRoutes();
   const hasContacts = useBook(book => book.contacts.length > 0);
-  const first = useMutation({
-    mutationFn: () => backUpNow(core).then(backup => backup && upload(backup)),
-  });
   return (
     <EmptyState
       icon="cloud-outline"
       title={t('cloud.empty')}
       message={t('cloud.emptyHint')}
     >
-      {hasContacts && (
-        <Button
-          icon="cloud-upload-outline"
-          label={t('cloud.backUpAndUpload')}
-          busy={first.isPending}
-          onPress={() => attempt(first.mutateAsync)}
-        />
-      )}
+      {hasContacts && <BackUpAndUpload />}
+      <Button
+        variant="plain"
+        label={t('account.useAnother')}
+        onPress={() => routes.navigate('SignIn')}
+      />
     </EmptyState>
   );
 }

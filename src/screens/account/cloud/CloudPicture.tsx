@@ -4,6 +4,11 @@ import { useTheme } from '../../../theme';
 /** The avatar colours of the people on each phone. */
 const PEOPLE = [6, 2, 5, 3];
 
+const MARKS = {
+  done: 'M114 54l8 8l15-16',
+  upload: 'M125 65V42M115 51l10-10l10 10',
+};
+
 function Phone({ transform }: { transform: string }) {
   const { avatars, colors } = useTheme();
   return (
@@ -34,7 +39,7 @@ function Phone({ transform }: { transform: string }) {
 }
 
 /** The same people on two phones, with the cloud between them. */
-export function CloudPicture() {
+export function CloudPicture({ mark = 'done' }: { mark?: keyof typeof MARKS }) {
   const { colors, edges, tones } = useTheme();
   return (
     <Svg aria-hidden width={250} height={108} viewBox="0 0 250 108">
@@ -50,7 +55,7 @@ export function CloudPicture() {
           d="M106 76a16 16 0 0 1-2-31.9a22 22 0 0 1 42.5-2.9a17.5 17.5 0 0 1-2.5 34.8z"
           fill={colors.accent}
         />
-        <Path d="M114 54l8 8l15-16" stroke={colors.inverse} strokeWidth={5} />
+        <Path d={MARKS[mark]} stroke={colors.inverse} strokeWidth={5} />
       </G>
       <Phone transform="translate(3 28) rotate(-7)" />
       <Phone transform="translate(201.5 22.5) rotate(7)" />

@@ -14,12 +14,13 @@ import { PRIVACY_URL, TERMS_URL } from '../../../config/release';
 import { isProblem } from '../../../domain/problem';
 import { useCloudGate } from '../../../hooks/useAccount';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useCore, useOnline } from '../../../hooks/useCore';
-import { useAttempt, useToast } from '../../../hooks/useFeedback';
+import { useBook, useCore, useOnline } from '../../../hooks/useCore';
+import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
 import { useFormats } from '../../../hooks/useLocale';
 import { describeError } from '../../../i18n/translator';
-import { useRoutes } from '../../../navigation/routes';
+import { useRoutes, type ScreenProps } from '../../../navigation/routes';
 import { GUTTER } from '../../../theme';
+import { isCloudEmpty } from '../../../usecases/cloud/calls';
 import {
   manageSubscription,
   readPrice,
@@ -31,6 +32,7 @@ import { CloudPicture } from './CloudPicture';
 import { Hero } from './Hero';
 import { LinkRow } from './LinkRow';
 import { PlanCard } from './PlanCard';
+import { useEmptyCloud } from './useEmptyCloud';
 import { usePlan } from './usePlan';
 
 const BENEFITS = [
@@ -71,7 +73,7 @@ function Outcome({ data, error }: { data?: SubscribeOutcome; error: unknown }) {
 }
 
 /** Also when a pending purchase comes through while the Paywall is open. */
-function useLeaveOnceActive(active: boolean) {
+function useLeaveOnceActive(active: boolean, offersUpload: boolean) {
   const { t } = useTranslation();
   const { haptics } = useCore().services;
   const routes = useRoutes();
@@ -83,29 +85,54 @@ function useLeaveOnceActive(active: boolean) {
     if (active && !wasActive.current) {
       haptics.play('success');
       toast({ message: t('paywall.active') });
-      routes.goBack();
+      if (offersUpload) routes.replace('FirstUpload');
+      else routes.goBack();
     }
     wasActive.current = active;
-  }, [active, haptics, isFocused, routes, t, toast]);
+  }, [active, haptics, isFocused, offersUpload, routes, t, toast]);
 }
 
-export function PaywallScreen() {
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const core = useCore();
   const { device, links } = core.services;
+  const ask = useAsk();
   const attempt = useAttempt();
   const gate = useCloudGate();
   const { active } = usePlan();
+  const cloud = useEmptyCloud();
+  const warns = cloud.isEmpty && !active;
+  const hasContacts = useBook(book => book.contacts.length > 0);
   const price = useQuery({
     queryKey: ['price', useOnline()],
     queryFn: () => readPrice(core),
     select: useFormats().inline,
     retry: false,
   });
+  const noBackups = {
+    tone: 'warning',
+    title: t('paywall.noBackups'),
+    message: t('paywall.noBackupsHint'),
+  } as const;
+
+  /** Whoever tapped before the warning could show, such as while signed out, is asked. */
+  const mayCharge = async () =>
+    warns ||
+    !(await isCloudEmpty(core)) ||
+    ask({
+      ...noBackups,
+      icon: 'cloud-offline-outline',
+      confirm: t('paywall.subscribeAnyway'),
+    });
+
+  const orders = {
+    subscribe: () => subscribe(core, mayCharge),
+    restore: () => restorePurchases(core),
+  };
   const order = useMutation({
-    mutationFn: (way: typeof subscribe) => gate(() => way(core)),
+    mutationFn: (way: keyof typeof orders) => gate(orders[way]),
   });
-  const orderButton = (way: typeof subscribe) => ({
+  const orderButton = (way: keyof typeof orders) => ({
     busy: order.isPending && order.variables === way,
     onPress: () => order.isPending || order.mutate(way),
   });
@@ -113,7 +140,7 @@ export function PaywallScreen() {
     label: t('paywall.manage'),
     onPress: () => attempt(() => manageSubscription(core)),
   };
-  useLeaveOnceActive(active);
+  useLeaveOnceActive(active, hasContacts && route.params?.browsing === true);
 
   return (
     <Screen
@@ -130,15 +157,26 @@ export function PaywallScreen() {
                   ? t('paywall.subscribeFor', { price: price.data })
                   : t('paywall.subscribe')
               }
-              disabled={!price.isSuccess}
-              {...orderButton(subscribe)}
+              disabled={!price.isSuccess || cloud.isLoading}
+              {...orderButton('subscribe')}
             />
           )}
         </>
       }
     >
+      {warns && (
+        <Notice
+          {...noBackups}
+          actions={[
+            {
+              label: t('account.useAnother'),
+              onPress: () => navigation.navigate('SignIn'),
+            },
+          ]}
+        />
+      )}
       <Hero
-        picture={<CloudPicture />}
+        picture={!warns && <CloudPicture />}
         title={t('paywall.title')}
         message={t('account.pitch')}
       />
@@ -155,7 +193,7 @@ export function PaywallScreen() {
       {!active && (
         <LinkRow
           links={[
-            { label: t('paywall.restore'), ...orderButton(restorePurchases) },
+            { label: t('paywall.restore'), ...orderButton('restore') },
             manage,
           ]}
         />

@@ -1,5 +1,6 @@
 import { AddEmailScreen } from './AddEmailScreen';
 import { CloudBackupsScreen } from './CloudBackupsScreen';
+import { FirstUploadScreen } from './FirstUploadScreen';
 import { PaywallScreen } from './PaywallScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -9,7 +10,9 @@ declare module '../../../navigation/routes' {
     CloudBackups: { browsing: true } | undefined;
     SignIn: undefined;
     AddEmail: undefined;
-    Paywall: undefined;
+    /** Goes on to FirstUpload if `browsing`, and otherwise back to the restore. */
+    Paywall: { browsing: true } | undefined;
+    FirstUpload: undefined;
   }
 }
 
@@ -18,4 +21,5 @@ export const cloudScreens = {
   SignIn: SignInScreen,
   AddEmail: AddEmailScreen,
   Paywall: PaywallScreen,
+  FirstUpload: FirstUploadScreen,
 };

@@ -14,6 +14,7 @@ import {
 import { useBackups, useBackupStatus } from '../../../hooks/useBackups';
 import { useFormats } from '../../../hooks/useLocale';
 import { space } from '../../../theme';
+import { EmptyCloudNotice } from '../../account/cloud/EmptyCloudNotice';
 import { BackupOptions } from './BackupOptions';
 import { BackupSheet } from './BackupSheet';
 import { BackupStatusCard } from './BackupStatusCard';
@@ -44,6 +45,7 @@ const Header = () => (
   <Stack gap={space.md} style={styles.header}>
     <BackupStatusCard />
     <OfflineBanner />
+    <EmptyCloudNotice />
     <BackupOptions />
     <HistoryHeading />
   </Stack>
