@@ -1,10 +1,4 @@
-const ESM_ONLY = [
-  'uuid',
-  '@exodus/bytes',
-  'jose',
-  'node-pg-migrate',
-  '@faker-js',
-];
+const ESM_ONLY = ['uuid', '@exodus/bytes', 'jose', '@faker-js'];
 
 const shared = {
   testEnvironment: 'node',

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { startDevBackend } from './backend';
 
 async function main() {
-  const backend = await startDevBackend({}).catch((error: Error) => {
+  const backend = await startDevBackend().catch((error: Error) => {
     console.warn(
       `\n${error.message}\nUntil then the app runs as if it were offline.`,
     );

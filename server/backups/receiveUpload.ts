@@ -2,13 +2,17 @@ import { createHash, randomUUID } from 'node:crypto';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { MAX_UPLOAD_BYTES, MAX_UPLOAD_CARDS } from '../../src/api/schemas';
+import {
+  isTooLarge,
+  MAX_UPLOAD_BYTES,
+  MAX_UPLOAD_CARDS,
+} from '../../src/api/schemas';
 import { Refusal } from '../refusal';
 import type { Upload } from './BackupStore';
 import { createCardScanner } from './cardScanner';
 
 export function checkUploadSize(sizeBytes: number, contactCount: number) {
-  if (sizeBytes > MAX_UPLOAD_BYTES || contactCount > MAX_UPLOAD_CARDS) {
+  if (isTooLarge(sizeBytes, contactCount)) {
     throw new Refusal(
       'tooLarge',
       `A backup holds at most ${MAX_UPLOAD_BYTES} bytes and ${MAX_UPLOAD_CARDS} cards.`,

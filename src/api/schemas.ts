@@ -6,6 +6,9 @@ export const CODE_LENGTH = 6;
 export const MAX_UPLOAD_BYTES = 500 * 1024 * 1024;
 export const MAX_UPLOAD_CARDS = 100_000;
 
+export const isTooLarge = (sizeBytes: number, contactCount: number) =>
+  sizeBytes > MAX_UPLOAD_BYTES || contactCount > MAX_UPLOAD_CARDS;
+
 /** RFC 5321, 4.5.3.1.3: a path of 256 octets, less its angle brackets. */
 const MAX_EMAIL_LENGTH = 254;
 
@@ -139,7 +142,6 @@ export const uploadQuerySchema = z.object({
   partial: z.stringbool().default(false),
   withoutNotes: z.stringbool().default(false),
 });
-export type BackupMetadata = z.infer<typeof uploadQuerySchema>;
 
 /** The answer to PUT /backups/{id}: 201, or 200 for a repeat. */
 export const cloudBackupSchema = z.object({

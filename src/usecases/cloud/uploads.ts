@@ -1,6 +1,6 @@
 import { MutationObserver } from '@tanstack/react-query';
 import { ApiError, failedWith, failureOf } from '../../api/failures';
-import { MAX_UPLOAD_BYTES, MAX_UPLOAD_CARDS } from '../../api/schemas';
+import { isTooLarge } from '../../api/schemas';
 import { isProblem, Problem } from '../../domain/problem';
 import type { Backup } from '../../repositories/backupCatalog';
 import type { Progress } from '../../services/pacing';
@@ -19,9 +19,7 @@ const QUICK_RETRIES = 1;
 
 async function checkFile(core: Core, backup: Backup, path: string) {
   const { sizeBytes, contactCount } = backup;
-  if (sizeBytes > MAX_UPLOAD_BYTES || contactCount > MAX_UPLOAD_CARDS) {
-    throw new ApiError('tooLarge');
-  }
+  if (isTooLarge(sizeBytes, contactCount)) throw new ApiError('tooLarge');
   if (backup.damaged || (await core.services.files.size(path)) !== sizeBytes) {
     throw new ApiError('notVCard');
   }
