@@ -141,7 +141,7 @@ export const MatchList = memo(function MatchList({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   match: { minHeight: CONTACT_ROW_HEIGHT },
-  call: { marginEnd: space.sm },
+  call: { marginHorizontal: space.sm },
   hint: {
     flexGrow: 1,
     alignItems: 'center',
