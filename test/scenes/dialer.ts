@@ -5,10 +5,15 @@ import { scene } from '../support/scene';
 scene('dialer', async (phone, capture) => {
   await phone.open();
   await phone.tab('Dialer');
+  await phone.page
+    .getByRole('img', { name: await phone.t('contacts.starred') })
+    .first()
+    .waitFor();
   await capture('dialer');
   await dial(phone, '627');
   await capture('dialer-matches');
   await dial(phone, '5550199');
+  await phone.see(phone.t('dialer.noMatches'));
   await capture('dialer-unknown-number');
 });
 
