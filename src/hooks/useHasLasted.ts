@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const NOTICEABLE_MS = 200;
+const NOTICEABLE_MS = 400;
 
 /** True once a wait is long enough to show. A sign of a shorter one would only flash. */
 export function useHasLasted() {

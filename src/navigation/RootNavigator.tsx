@@ -1,10 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useMemo, useReducer, useState, type ComponentType } from 'react';
+import { memo, useMemo, useReducer, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../app.json';
 import { CrashGuard } from '../components/CrashGuard';
+import { Deferred } from '../components/ui';
 import { CountSheetContext } from '../context/feedback';
 import { useBook } from '../hooks/useCore';
 import { cloudScreens } from '../screens/account/cloud/routes';
@@ -67,7 +68,6 @@ const Screens = memo(function Screens({ hasAccess }: { hasAccess: boolean }) {
 export function RootNavigator() {
   const { colors, dark, rtl } = useTheme();
   const hasAccess = useBook(book => canRead(book.access));
-  const [ready, setReady] = useState(false);
   const [openSheets, countSheet] = useReducer(
     (count: number, change: number) => count + change,
     0,
@@ -86,11 +86,7 @@ export function RootNavigator() {
     [colors, dark],
   );
   return (
-    <NavigationContainer
-      theme={theme}
-      direction={rtl ? 'rtl' : 'ltr'}
-      onReady={() => setReady(true)}
-    >
+    <NavigationContainer theme={theme} direction={rtl ? 'rtl' : 'ltr'}>
       <CountSheetContext value={countSheet}>
         <BottomSheetModalProvider>
           <View
@@ -101,13 +97,14 @@ export function RootNavigator() {
             <Screens hasAccess={hasAccess} />
           </View>
           <RestartPrompt />
-          {ready && hasAccess && (
-            <>
+          {hasAccess && (
+            // These navigate, so the screens must be there first.
+            <Deferred>
               <DamagedRecordsPrompt />
               <BatchHost />
               <FirstBackupOffer />
               <OpenedFileListener />
-            </>
+            </Deferred>
           )}
         </BottomSheetModalProvider>
       </CountSheetContext>

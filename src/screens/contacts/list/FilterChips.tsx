@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipLine, Sheet } from '../../../components/ui';
+import { Chip, ChipLine, Deferred, Sheet } from '../../../components/ui';
 import type { Filters, ValueField } from '../../../domain/listing/filters';
-import { space } from '../../../theme';
+import { space, TOUCH } from '../../../theme';
 import { PeriodChoices, ValueChoices } from './FilterChoices';
 import type { Filtering } from './useFiltering';
 
@@ -83,7 +83,9 @@ export const FilterChips = memo(function FilterChips({
 
   return (
     <View style={styles.bar}>
-      <Chips filters={filters} change={change} open={open} onOpen={setOpen} />
+      <Deferred>
+        <Chips filters={filters} change={change} open={open} onOpen={setOpen} />
+      </Deferred>
       <Sheet
         visible={open !== undefined}
         title={open ? titleOf(open) : ''}
@@ -108,5 +110,5 @@ export const FilterChips = memo(function FilterChips({
 });
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: space.xs },
+  bar: { minHeight: TOUCH, marginTop: space.xs },
 });
