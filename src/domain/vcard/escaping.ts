@@ -26,7 +26,7 @@ export function splitText(text: string, separator: ';' | ','): string[] {
     parts.push(isOpen ? parts.pop() + separator + piece : piece);
     isOpen = endsInEscape(piece);
   }
-  return parts.map(unescapeText);
+  return parts.map(part => (part.includes('\\') ? unescapeText(part) : part));
 }
 
 const UNSAFE_IN_PARAMETER =

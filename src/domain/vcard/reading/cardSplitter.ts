@@ -14,14 +14,19 @@ const BLANK = /^(?:\xef\xbb\xbf)?\s*$/;
 // After a soft break a space is text, unless it would split a character or a CRLF.
 const FOLDED_ESCAPE = /^[ \t](?==(?:[89AB]|0A))/i;
 
-/** Joins folded lines and gathers them into cards. Text between cards is passed over. */
+/**
+ * Joins folded lines and gathers them into cards. Text between cards is passed over.
+ * Every card comes in the same array, since Hermes is slow to grow a new one.
+ */
 export function createCardSplitter(
-  onCard: (lines: Property[], hasEnd: boolean) => void,
+  onCard: (properties: readonly Property[], hasEnd: boolean) => void,
 ) {
   const parseHead = createHeadParser();
   const seen = { otherText: false, endWithoutBegin: false };
   let lineNumber = 0;
-  let card: Property[] | undefined;
+  let isInCard = false;
+  const properties: Property[] = [];
+  let propertyCount = 0;
   let cardBytes = 0;
   let cardPieces = 0;
   /** How many cards are open within this one: vCard 2.1 nests an AGENT's. */
@@ -40,8 +45,8 @@ export function createCardSplitter(
   }
 
   function begin(spaceBefore: string, spaceAfter: string) {
-    card = [];
-    cardBytes = cardPieces = 0;
+    isInCard = true;
+    propertyCount = cardBytes = cardPieces = 0;
     indent = spaceBefore;
     padding = spaceAfter;
   }
@@ -54,9 +59,11 @@ export function createCardSplitter(
     seen.endWithoutBegin ||= END.test(line);
   }
 
-  function finish(lines: Property[], hasEnd: boolean) {
-    card = open = undefined;
-    onCard(lines, hasEnd);
+  function finish(hasEnd: boolean) {
+    isInCard = false;
+    open = undefined;
+    properties.length = propertyCount;
+    onCard(properties, hasEnd);
   }
 
   function withoutMargins(line: string) {
@@ -83,14 +90,14 @@ export function createCardSplitter(
   }
 
   /** Handles a line that is not a property of this card. False for any other. */
-  function takeStructure(lines: Property[], head: Head, line: string) {
+  function takeStructure(head: Head, line: string) {
     const isEnd = END.test(line);
     const isBegin = BEGIN.test(line);
     if (open && (depth > 0 || (isBegin && open.head.name === 'AGENT'))) {
       depth += Number(isBegin) - Number(isEnd);
       open.bytes += `\n${line}`;
     } else if (isEnd || isBegin) {
-      if (isEnd || lines.length > 0) finish(lines, isEnd);
+      if (isEnd || propertyCount > 0) finish(isEnd);
       lookForBegin(line.replace(END, '').trimStart());
     } else if (head === NO_HEAD && open?.head.encoding === 'base64') {
       open.bytes += line;
@@ -101,23 +108,23 @@ export function createCardSplitter(
     return true;
   }
 
-  function startProperty(lines: Property[], line: string) {
+  function startProperty(line: string) {
     if (open?.head === NO_HEAD) open.head = headOf(open.bytes);
-    if (line === 'END:VCARD' && depth === 0) return finish(lines, true);
+    if (line === 'END:VCARD' && depth === 0) return finish(true);
     // Only version 2.1 changes how a card is read.
     if (!open && line === 'VERSION:3.0') return;
     const head = headOf(line);
-    if ((head.mayBeStructure || depth > 0) && takeStructure(lines, head, line))
-      return;
+    if ((head.mayBeStructure || depth > 0) && takeStructure(head, line)) return;
     awaitsColon = head === NO_HEAD;
     const bytes = head.encoding ? withoutSoftBreak(head, line) : line;
     open = { head, bytes, lineNumber, value: '' };
-    if (lines.push(open) > MAX_CARD_VALUES) throw cardTooLarge();
+    properties[propertyCount] = open;
+    if (++propertyCount > MAX_CARD_VALUES) throw cardTooLarge();
   }
 
   function addLine(physical: string) {
     lineNumber++;
-    if (!card) return lookForBegin(physical);
+    if (!isInCard) return lookForBegin(physical);
     cardBytes += physical.length + 1;
     if (cardBytes > MAX_CARD_BYTES || ++cardPieces > MAX_CARD_PIECES) {
       throw cardTooLarge();
@@ -126,17 +133,17 @@ export function createCardSplitter(
     if (open && afterSoftBreak) {
       return append(open, line.replace(FOLDED_ESCAPE, ''));
     }
+    if (!line) return;
     const first = line[0];
-    if (first === undefined) return;
-    if (first !== ' ' && first !== '\t') startProperty(card, line);
+    if (first !== ' ' && first !== '\t') startProperty(line);
     else if (open) append(open, line.slice(1));
-    else if (line.trim() !== '') startProperty(card, line.trimStart());
+    else if (line.trim() !== '') startProperty(line.trimStart());
   }
 
   return {
     addLine,
-    isInCard: () => card !== undefined,
-    isCutOff: () => card !== undefined || seen.endWithoutBegin,
+    isInCard: () => isInCard,
+    isCutOff: () => isInCard || seen.endWithoutBegin,
     hasOtherText: () => seen.otherText,
   };
 }

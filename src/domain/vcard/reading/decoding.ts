@@ -33,18 +33,11 @@ export function undoBase64(text: string) {
 export const decodeLeniently = (bytes: string, charset = 'utf-8') =>
   new TextDecoder(charset).decode(isomorphicEncode(bytes));
 
-/** On Hermes this decodes a short value eight times as fast as the library. */
-function decodeUtf8(bytes: string) {
-  const escaped = escape(bytes);
-  return escaped.length === bytes.length
-    ? detach(bytes)
-    : decodeURIComponent(escaped);
-}
-
 /** The text of a string of bytes, or undefined if they are not in this charset. */
 export function decodeStrictly(bytes: string, charset: string | undefined) {
   try {
-    if (!charset) return decodeUtf8(bytes);
+    // The engine's own UTF-8 decoder. With the library's, a backup takes a quarter longer to read.
+    if (!charset) return decodeURIComponent(escape(bytes));
     if (!BEYOND_ASCII.test(bytes)) return detach(bytes);
     return new TextDecoder(charset, { fatal: true }).decode(
       isomorphicEncode(bytes),

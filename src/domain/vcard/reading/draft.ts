@@ -15,6 +15,8 @@ export interface Draft {
   accounts: CardAccount[] | undefined;
   /** Properties that describe another of their group, by `GROUP.NAME`. */
   companions: Map<string, Property> | undefined;
+  /** An N has been read. */
+  hasName: boolean;
   /** An FN or LABEL may say more than the fields do. */
   hasFormatted: boolean;
 }
@@ -63,6 +65,13 @@ export function keepAsExtra(
 
 const joined = (parts: string[]) => parts.filter(Boolean).join(', ');
 
+/** Parts beyond the last field go into that field. */
+export function withSurplusInLast(parts: string[], fieldCount: number) {
+  if (parts.length > fieldCount)
+    parts.push(joined(parts.splice(fieldCount - 1)));
+  return parts;
+}
+
 /** Fills fields that belong together. If they hold other text, this becomes an extra. */
 export function fill(
   draft: Draft,
@@ -71,9 +80,7 @@ export function fill(
   parts: string[],
 ) {
   const { card } = draft;
-  if (parts.length > fields.length)
-    parts.push(joined(parts.splice(fields.length - 1)));
-  const count = parts.length;
+  const count = withSurplusInLast(parts, fields.length).length;
   for (let i = 0; i < count; i++) {
     const part = parts[i];
     if (part && (card[fields[i]] ?? part) !== part) {

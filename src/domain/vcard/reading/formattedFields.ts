@@ -52,7 +52,7 @@ const nameTexts = (card: Card) => [
 ];
 
 /** True when the name is the card's own, or has now become it. */
-function settleName(card: Card, name: string, all: Property[]) {
+function settleName(card: Card, name: string, all: readonly Property[]) {
   const ownName = personName(card);
   if (ownName !== '') return name === ownName;
   // An N that is there but empty says that the nickname is all there is.
@@ -64,10 +64,10 @@ function settleName(card: Card, name: string, all: Property[]) {
   return true;
 }
 
-const named = (name: string, all: Property[]) =>
+const named = (name: string, all: readonly Property[]) =>
   all.filter(({ head, value }) => head.name === name && value !== '');
 
-function readNames(draft: Draft, all: Property[]) {
+function readNames(draft: Draft, all: readonly Property[]) {
   const names = named('FN', all);
   if (names[0] && settleName(draft.card, textOf(names[0]), all)) names.shift();
   if (names.length === 0) return;
@@ -106,7 +106,7 @@ export function isPlainName({ card }: Draft, { value }: Property) {
 }
 
 /** Runs after all other properties are read. */
-export function readFormattedFields(draft: Draft, all: Property[]) {
+export function readFormattedFields(draft: Draft, all: readonly Property[]) {
   readNames(draft, all);
   readAddressLabels(draft, named('LABEL', all));
 }

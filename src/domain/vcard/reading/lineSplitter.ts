@@ -16,6 +16,18 @@ function utf16DecoderFor(start: Uint8Array) {
   return encoding && encoding !== 'utf-8' ? new TextDecoder(encoding) : null;
 }
 
+/** Hermes splits at a fixed text many times faster than at a pattern. */
+function linesOf(text: string) {
+  const lines = text.split('\r\n');
+  const rest = lines.join('');
+  if (!rest.includes('\n') && !rest.includes('\r')) return lines;
+  return lines
+    .join('\n')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+    .split('\n');
+}
+
 /**
  * Cuts bytes into lines at LF, CR, CRLF and the CRCRLF of old iPhones. A line has
  * one character for each byte, since each property may name its own charset and
@@ -29,25 +41,11 @@ export function createLineSplitter(onLine: (line: string) => void) {
   let returns = '';
 
   function split(text: string) {
-    const { length } = text;
-    let start = 0;
-    let feed = -1;
-    let back = -1;
-    for (;;) {
-      if (feed < start) feed = text.indexOf('\n', start);
-      if (feed < 0) feed = Infinity;
-      if (back < start) back = text.indexOf('\r', start);
-      if (back < 0) back = Infinity;
-      const end = back < feed ? back : feed;
-      if (end > length) break;
-      const line = text.slice(start, end);
-      onLine(start === 0 ? unfinished + line : line);
-      unfinished = '';
-      const endsAtFeed =
-        feed <= end + 1 || (feed === end + 2 && text[end + 1] === '\r');
-      start = (endsAtFeed ? feed : end) + 1;
-    }
-    unfinished += text.slice(start);
+    const lines = linesOf(text);
+    const last = lines.length - 1;
+    lines[0] = unfinished + lines[0];
+    unfinished = lines[last];
+    for (let i = 0; i < last; i++) onLine(lines[i]);
   }
 
   return {

@@ -8,6 +8,7 @@ import {
   groupLabel,
   keepAsExtra,
   labelOf,
+  withSurplusInLast,
   type PropertyReader,
   type PropertyReaders,
 } from './draft';
@@ -23,11 +24,10 @@ function withoutScheme(property: Property) {
 
 const readAddress: PropertyReader = (draft, property) => {
   const address: PostalAddress = { label: labelOf(draft, property) };
-  partsOf(property).forEach((part, index) => {
-    if (part === '') return;
-    const field = ADDRESS_PARTS[index] ?? 'country';
-    address[field] = address[field] ? `${address[field]}, ${part}` : part;
-  });
+  const parts = withSurplusInLast(partsOf(property), ADDRESS_PARTS.length);
+  for (let i = 0; i < parts.length; i++) {
+    if (parts[i]) address[ADDRESS_PARTS[i]] = parts[i];
+  }
   if (property.head.group) {
     for (const { name, field, accepts } of ADDRESS_COMPANIONS) {
       const companion = companionOf(draft, property, name);

@@ -33,8 +33,10 @@ export function partsOf(property: Property, separator: ';' | ',' = ';') {
   const isPadded =
     separator === ';' && value.endsWith(';;;') && !value.endsWith('\\;;;');
   const parts = splitText(isPadded ? value.slice(0, -3) : value, separator);
-  const mayHaveEdges = !isExact(property) && value.includes(' ');
-  return mayHaveEdges ? parts.map(part => part.trim()) : parts;
+  if (value.includes(' ') && !isExact(property)) {
+    for (let i = 0; i < parts.length; i++) parts[i] &&= parts[i].trim();
+  }
+  return parts;
 }
 
 /**

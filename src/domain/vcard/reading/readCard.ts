@@ -69,7 +69,7 @@ const BOOKKEEPING = new RegExp(
 const HAS_PART = /[^\s;]/;
 
 const isEmpty = (value: string) =>
-  value === '' || (value[0] === ';' && !HAS_PART.test(value));
+  !value || (value[0] === ';' && !HAS_PART.test(value));
 
 /** Whether this property is read into `extras` as it stands. */
 export const isReadAsExtra = ({ name, value }: ExtraProperty) =>
@@ -95,7 +95,11 @@ const readOther: PropertyReader = (draft, property) => {
 };
 
 /** Gives each property its value, and sets companions aside in the draft. */
-function decodeAll(draft: Draft, properties: Property[], isUtf16: boolean) {
+function decodeAll(
+  draft: Draft,
+  properties: readonly Property[],
+  isUtf16: boolean,
+) {
   let isVersion2 = false;
   let previous: Property | undefined;
   for (const property of properties) {
@@ -121,7 +125,7 @@ function decodeAll(draft: Draft, properties: Property[], isUtf16: boolean) {
 }
 
 export function readCard(
-  properties: Property[],
+  properties: readonly Property[],
   position: number,
   isUtf16: boolean,
 ): ReadEntry {
@@ -133,6 +137,7 @@ export function readCard(
     marks: undefined,
     accounts: undefined,
     companions: undefined,
+    hasName: false,
     hasFormatted: false,
   };
   decodeAll(draft, properties, isUtf16);

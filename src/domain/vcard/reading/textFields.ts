@@ -38,6 +38,25 @@ const readKind: PropertyReader = (draft, property) => {
   else if (!/^(person|individual)$/i.test(kind)) keepAsExtra(draft, property);
 };
 
+const NAME_PARTS: TextField[] = [
+  'familyName',
+  'givenName',
+  'middleName',
+  'namePrefix',
+  'nameSuffix',
+];
+
+const readName: PropertyReader = (draft, property) => {
+  const { card, hasName } = draft;
+  const parts = partsOf(property);
+  draft.hasName = true;
+  if (hasName || parts.length > 2)
+    return fill(draft, property, NAME_PARTS, parts);
+  // Nearly every card comes here, and Hermes is slow to add a field by a computed name.
+  if (parts[0]) card.familyName = parts[0];
+  if (parts[1]) card.givenName = parts[1];
+};
+
 export const readPhoneticName = structured(
   'phoneticFamilyName',
   'phoneticGivenName',
@@ -45,13 +64,7 @@ export const readPhoneticName = structured(
 );
 
 export const TEXT_READERS: PropertyReaders = {
-  N: structured(
-    'familyName',
-    'givenName',
-    'middleName',
-    'namePrefix',
-    'nameSuffix',
-  ),
+  N: readName,
   ORG: structured('company', 'department'),
   TITLE: single('jobTitle'),
   NICKNAME: (draft, property) =>
