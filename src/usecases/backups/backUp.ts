@@ -80,7 +80,8 @@ export async function writeBackup(
   // The backup stands even if these fail: at worst there is one too many.
   await Promise.allSettled([
     takeSnapshot(core, book, backup),
-    thinBackups(core),
+    // The batch that this backup precedes may be restoring an old one.
+    !core.writeLock.isLocked() && thinBackups(core),
   ]);
   return backup;
 }

@@ -229,3 +229,22 @@ test('a picked copy is discarded, and a backup never', async () => {
   expect(await phone.files.size(file.path)).toBeUndefined();
   expect(await phone.files.size(backup.path)).toBeDefined();
 });
+
+test('the backup that comes first does not thin away the one being restored', async () => {
+  const { core, phone, recordIds } = await testPhone({
+    contacts: [person('Ana Ruiz', { photo }), person('Bob Stone')],
+  });
+  const goToDay = day => {
+    phone.services.clock.now = () => new Date(2026, 0, day, 12);
+  };
+  goToDay(5);
+  const file = backupFile(core, await backUp(core, { kind: 'auto' }));
+  await phone.contacts.remove([recordIds[0]]);
+  goToDay(6);
+  await backUp(core, { kind: 'auto' });
+
+  goToDay(97);
+  const { result } = await restoreFile(core, { file });
+  expect(result.state).toBe('finished');
+  expect(namesOn(core)).toEqual(['Bob Stone', 'Ana Ruiz']);
+});
