@@ -1,9 +1,7 @@
 import type { Core } from '../../src/store/core';
-import type { StandInPhone } from '../standins/phone';
 
 export interface BookSession {
   core: Core;
-  phone: StandInPhone;
   /** A contact's place among the file's cards, from 0. */
   positionOf(contactId: string): number;
   /** Copies a file of this computer onto the phone, and gives its path there. */

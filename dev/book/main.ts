@@ -45,7 +45,6 @@ async function openSession(
   const { byId } = await readBook(core);
   return {
     core,
-    phone,
     bringFile,
     positionOf: contactId => positions.get(byId.get(contactId)!.records[0].id)!,
     async timed(step) {

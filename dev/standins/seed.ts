@@ -4,9 +4,8 @@ import type { Settings } from '../../src/repositories/settings';
 import type { Access } from '../../src/services/addressBook/AddressBook';
 import { createCore } from '../../src/store/core';
 import { writeMarks } from '../../src/usecases/marks/writeMarks';
+import type { NewRecord } from './addressBook/controls';
 import type { StandInPhone } from './phone';
-
-type NewRecord = Parameters<StandInPhone['contacts']['add']>[0][number];
 
 export type SeedContact = NewRecord & { marks?: Marks };
 

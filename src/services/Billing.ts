@@ -1,4 +1,4 @@
-export interface Entitlement {
+interface Entitlement {
   active: boolean;
   expiresAt?: string;
   productId: string;

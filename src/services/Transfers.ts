@@ -7,7 +7,7 @@ export interface TransferRequest {
   onProgress(doneBytes: number, totalBytes: number): void;
 }
 
-export interface TransferResponse {
+interface TransferResponse {
   status: number;
   /** Empty for a download that succeeded: that body is in the file. */
   body: string;

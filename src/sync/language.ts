@@ -10,7 +10,7 @@ import { loadLocale } from '../i18n/localeFiles';
 import { createTranslator } from '../i18n/translator';
 import type { Core } from '../store/core';
 
-export interface ActiveLocale {
+interface ActiveLocale {
   language: Language;
   /** The layout in force, which lags the language until a phone restarts the app. */
   rtl: boolean;

@@ -1,20 +1,17 @@
 import type { Container } from '../contact/types';
+import { holdsWholeCards } from '../merging/choosePrimary';
 import type { CardAccount } from '../vcard/types';
 import type { RestoreChoices } from './types';
 
 export const isSameAccount = (a: CardAccount, b: CardAccount) =>
   a.type === b.type && a.name === b.name;
 
-/** A SIM would keep only a name and a number. */
-export const takesWholeCards = ({ readOnly, isSim }: Container) =>
-  !readOnly && !isSim;
-
 /** Finds the account for a new contact, from those that its card came from. */
 export function createAccountFinder(
   containers: readonly Container[],
   { containerId, refused }: RestoreChoices,
 ) {
-  const writable = containers.filter(takesWholeCards);
+  const writable = containers.filter(holdsWholeCards);
   const chosen = writable.find(({ id }) => id === containerId);
   const open = writable.filter(({ id }) => !refused?.has(id));
   const fallback = writable.find(container => container.isDefault);

@@ -2,8 +2,9 @@ import { NAME_FIELDS } from '../contact/card';
 import { withNoteLines } from '../contact/noteLines';
 import type { Card, Contact, Container } from '../contact/types';
 import { identicalKey } from '../matching/identicalKey';
+import { holdsWholeCards } from '../merging/choosePrimary';
 import { mergeCards } from '../merging/mergeCards';
-import { isSameAccount, takesWholeCards } from './accounts';
+import { isSameAccount } from './accounts';
 import { partOf, spreadCard } from './spreadCard';
 import { PHOTO_IN_FILE, type FileCard, type Replacement } from './types';
 
@@ -20,7 +21,7 @@ function recordsToOverwrite(
   const writable = records
     .flatMap(record => {
       const home = containers.find(({ id }) => id === record.containerId);
-      if (!home || record.readOnly || !takesWholeCards(home)) return [];
+      if (!home || record.readOnly || !holdsWholeCards(home)) return [];
       const isNamed = accounts.some(account => isSameAccount(account, home));
       return { record, isNamed, isWork: home.type === 'exchange' };
     })

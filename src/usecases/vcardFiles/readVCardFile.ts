@@ -9,7 +9,7 @@ const READ_BYTES = 256 * 1024;
 /** About a hundred cards, which is a few milliseconds on Hermes. */
 export const STEP_BYTES = 32 * 1024;
 
-export interface ReadOptions extends JobOptions {
+interface ReadOptions extends JobOptions {
   /** Gets the cards in file order. Reading waits for it. */
   onEntries(entries: ReadEntry[]): void | Promise<void>;
 }

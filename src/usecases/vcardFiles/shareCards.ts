@@ -1,12 +1,11 @@
+import { v4 as uuid } from 'uuid';
 import type { Card } from '../../domain/contact/types';
 import { vcardFileName } from '../../domain/vcard/fileName';
 import { writeSharedVCard } from '../../domain/vcard/writer';
-import type { JobOptions } from '../../services/pacing';
 import type { Core } from '../../store/core';
-import { v4 as uuid } from 'uuid';
 import { writeVCardFile } from './writeVCardFile';
 
-export interface SharedCards {
+interface SharedCards {
   /** The subject of the message, and the name of the file. */
   title: string;
   contacts: readonly Card[];
@@ -18,7 +17,6 @@ export interface SharedCards {
 export async function shareCards(
   core: Core,
   { title, contacts, groupName }: SharedCards,
-  job: JobOptions = {},
 ): Promise<boolean> {
   const { files, addressBook, sharing } = core.services;
   // The receiving app may read the file long after the sheet has closed, so each
@@ -32,10 +30,7 @@ export async function shareCards(
     addressBook,
     path,
     contacts.map(card => ({ card })),
-    {
-      ...job,
-      writeCard: ({ card }) => writeSharedVCard(card, groupName),
-    },
+    { writeCard: ({ card }) => writeSharedVCard(card, groupName) },
   );
   return sharing.shareFile({ path, name }, title);
 }

@@ -25,7 +25,7 @@ export interface WrittenFile {
   chunks: { sizeBytes: number; checksum: number }[];
 }
 
-export interface WriteOptions extends JobOptions {
+interface WriteOptions extends JobOptions {
   /** How many entries there are, for progress, when they are not an array. */
   total?: number;
   writeCard?(entry: CardEntry): string;

@@ -12,10 +12,8 @@ import {
   Sheet,
 } from '../../../components/ui';
 import { indexBy } from '../../../domain/matching/collections';
-import {
-  createAccountFinder,
-  takesWholeCards,
-} from '../../../domain/restore/accounts';
+import { holdsWholeCards } from '../../../domain/merging/choosePrimary';
+import { createAccountFinder } from '../../../domain/restore/accounts';
 import { useFormats } from '../../../hooks/useLocale';
 import type { RestoreReview } from '../../../hooks/useRestoreReview';
 
@@ -89,7 +87,7 @@ export function TargetAccount({ review }: { review: RestoreReview }) {
           </RowGroup>
         )}
         <AccountChoices
-          accounts={containers.filter(takesWholeCards)}
+          accounts={containers.filter(holdsWholeCards)}
           chosenId={namesAccounts ? choices.containerId : only?.id}
           onChoose={({ id }) => choose(id)}
         />
