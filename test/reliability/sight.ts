@@ -28,9 +28,9 @@ interface SeenPerson {
 
 export type Sight = Awaited<ReturnType<typeof look>>;
 
-/** Cards with one name and the same numbers and emails are the same to a star. */
-const likeness = ({ givenName, familyName, phones, emails }: Contact) =>
-  [givenName, familyName, ...tokensIn({ phones, emails }).sort()].join();
+/** Cards that differ at most in their photos are the same to a star. */
+const likeness = (contact: Contact) =>
+  [contact.givenName, contact.familyName, ...tokensIn(contact).sort()].join();
 
 export const tokensOf = (records: SeenRecord[]) =>
   records.flatMap(record => record.tokens);
