@@ -20,14 +20,15 @@ interface Sought extends Trace {
   formerPrint?: string;
   /** `planned` may never have been made. Neither has been anywhere else since. */
   fate?: 'deleted' | 'planned';
+  /** It was never read back, so its account may have dropped every phone and email. */
+  isUnread?: boolean;
 }
 
 const prints = ({ print, formerPrint }: Sought) =>
   formerPrint ? [formerPrint, print] : [print];
 
-// An account may have dropped every number and address of a planned card.
-const likenesses = ({ name, keys, fate }: Sought) =>
-  (keys.length === 0 || fate === 'planned' ? [...keys, ''] : keys).map(
+const likenesses = ({ name, keys, isUnread }: Sought) =>
+  (keys.length === 0 || isUnread ? [...keys, ''] : keys).map(
     key => `${name}\n${key}`,
   );
 
@@ -63,7 +64,7 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
     journal.people.flatMap(({ traces }) => traces.map(t => [t.id, t] as const)),
   );
   const touched: Sought[] = [];
-  function addWrites({ writes }: JournalStep, fate?: 'planned') {
+  function addWrites({ writes }: JournalStep, isUnread: boolean) {
     for (const { before, after } of writes) {
       const formerPrint = before && traceOf(before).print;
       // With the spread first, V8 would give each copy a hidden class of its own.

@@ -298,3 +298,35 @@ test.each([
     expect(await recordsOn(phone)).toMatchObject([starred]);
   },
 );
+
+test('the survivor of a killed merge keeps its star under a new id, though its account dropped the number', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [
+      person('Ana Ruiz', { account: 'work', star: 0 }),
+      person('Ana Ruiz', { mobile, jobTitle: 'Chef' }),
+    ],
+  });
+  phone.contacts.dropFields('work', ['phones']);
+  await killedAtWrite(phone, 1, () => runBatch(core, merging(everyone(core))));
+  await phone.contacts.changeIds();
+  await listBatches(await startCore(phone));
+  expect((await recordsOn(phone)).filter(one => one.favorite)).toMatchObject([
+    { containerId: phone.contacts.accounts.work },
+  ]);
+});
+
+test('a linked card that a killed merge never reached keeps its star', async () => {
+  const { core, phone, recordIds } = await testPhone({
+    contacts: [
+      ana,
+      person('A Ruiz', { linkKey: 'a', star: 0 }),
+      person('A Ruiz', { linkKey: 'a', jobTitle: 'Chef' }),
+    ],
+  });
+  await killedAtWrite(phone, 1, () => runBatch(core, merging(everyone(core))));
+  await phone.contacts.remove([recordIds[1]]);
+  await listBatches(await startCore(phone));
+  expect(
+    (await recordsOn(phone)).find(({ name }) => name === 'A Ruiz'),
+  ).toMatchObject(starred);
+});
