@@ -67,8 +67,9 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
   function addWrites({ writes }: JournalStep, isUnread: boolean) {
     for (const { before, after } of writes) {
       const formerPrint = before && traceOf(before).print;
+      const fate = isUnread && !before ? 'planned' : undefined;
       // With the spread first, V8 would give each copy a hidden class of its own.
-      touched.push({ formerPrint, fate: before ? undefined : fate, ...after });
+      touched.push({ formerPrint, fate, isUnread, ...after });
     }
   }
   for (const step of journal.steps) {
@@ -76,10 +77,10 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
       const containerId = homeOf(record.containerId, containers);
       touched.push({ ...traceOf(record), containerId, fate: 'deleted' });
     }
-    addWrites(step);
+    addWrites(step, false);
     yield;
   }
-  for (const step of journal.pending) addWrites(step, 'planned');
+  for (const step of journal.pending) addWrites(step, true);
   for (const { id } of touched) untouched.delete(id);
   return [...untouched.values(), ...touched];
 }

@@ -108,7 +108,14 @@ export async function passMarks(core: Core, journal: Journal, found: Located) {
   }
   for (const person of journal.people) {
     const step = stepOf(person);
-    if (step) give([...writtenBy(step), ...person.traces], person.marks);
+    if (!step) continue;
+    const { traces, marks } = person;
+    give([...writtenBy(step), ...traces], marks);
+    // A source that stayed keeps them too.
+    const stayed = traces.filter(one =>
+      step.kept?.some(({ id }) => id === one.id),
+    );
+    give(stayed, marks);
   }
   for (const step of journal.steps) {
     for (const { after, marks } of step.writes) give([after], marks);
