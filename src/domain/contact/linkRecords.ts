@@ -1,3 +1,4 @@
+import { addTo } from '../matching/collections';
 import { LIST_FIELDS, NAME_FIELDS, SINGLE_FIELDS } from './card';
 import { valueKey } from './fingerprint';
 import { personName } from './names';
@@ -24,31 +25,31 @@ function addLinkedCard(shown: Card, linked: Card): Card {
   return united;
 }
 
+const contactOf = (card: Card, records: readonly ContactRecord[]): Contact => ({
+  ...card,
+  id: records[0].contactId,
+  containerId: records[0].containerId,
+  records,
+});
+
 /**
  * The contact that linked records show as. Where they disagree on a single
  * field the first record's value shows; the others stay in `records`.
  */
 export function linkRecords(linked: readonly ContactRecord[]): Contact {
+  // Nearly every contact has one record, and this runs for each at every start.
+  if (linked.length === 1) return contactOf(linked[0].card, linked);
   const records = [...linked].sort(
     (a, b) => Number(a.readOnly) - Number(b.readOnly),
   );
-  const [first] = records;
-  return {
-    ...records.map(record => record.card).reduce(addLinkedCard),
-    id: first.contactId,
-    containerId: first.containerId,
-    records,
-  };
+  const shown = records.map(record => record.card).reduce(addLinkedCard);
+  return contactOf(shown, records);
 }
 
 /** Records by the id of the contact they belong to, in the order first met. */
 export function recordsByContact(records: Iterable<ContactRecord>) {
   const byContact = new Map<string, ContactRecord[]>();
-  for (const record of records) {
-    const linked = byContact.get(record.contactId);
-    if (linked) linked.push(record);
-    else byContact.set(record.contactId, [record]);
-  }
+  for (const record of records) addTo(byContact, record.contactId, record);
   return byContact;
 }
 
