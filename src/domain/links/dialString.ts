@@ -1,6 +1,6 @@
 import { toAsciiDigits } from '../contact/normalize';
+import { keysFor } from '../keypad/layouts';
 
-const KEY_OF_LETTER = '22233344455566677778889999';
 const SHORTEST_FULL_NUMBER = 7;
 
 // Spaces, brackets, dots, dashes and the invisible marks of pasted numbers.
@@ -39,19 +39,14 @@ export function dialString(typed: string): string {
     .replace(TRUNK_ZERO, '$1')
     .replace(PUNCTUATION, '')
     .replace(EXTENSION, ',');
-  if (VANITY_NUMBER.test(text)) {
-    return text.replace(
-      /[A-Z]/g,
-      letter => KEY_OF_LETTER[letter.charCodeAt(0) - 65],
-    );
-  }
+  if (VANITY_NUMBER.test(text)) return text.replace(/[A-Z]/g, keysFor);
   const paused = text.replace(
     /([\d#])([pw]+)(?=\d)/gi,
     (_, before, marks: string) =>
       before + marks.replace(/p/gi, ',').replace(/w/gi, ';'),
   );
   const [dialable = ''] =
-    /(?:[*#]\d+#(?=\+))?[+*#]*\d[\d*#,;/]*/.exec(paused) ?? [];
+    /(?:[*#]\d+#?(?=\+))?[+*#]*\d[\d*#,;/]*/.exec(paused) ?? [];
   return firstOfSeveral(dialable);
 }
 

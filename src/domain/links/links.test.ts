@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { card } from '../../../test/support/people';
 import { targetFor, targetsFor } from './targets';
-import { actionUrl, callUrl, emailUrl, mapUrl, textUrl, webUrl } from './urls';
+import { actionUrl, emailUrl, mapUrl, textUrl, webUrl } from './urls';
 
 test.each([
   ['+34 (600) 111-222', '+34600111222', '+34600111222'],
   ['*31#600111222', '*31%23600111222', '600111222'],
   ['#31#+34600111222', '%2331%23+34600111222', '+34600111222'],
+  ['*67 +1 415 555 0100', '*67+14155550100', '+14155550100'],
   ['555-0100,,42#', '5550100,,42%23', '5550100'],
   ['555-0100 ext. 42', '5550100,42', '5550100'],
   ['555-0100 EXT 42', '5550100,42', '5550100'],
@@ -66,7 +67,9 @@ test('no field can add a recipient or a parameter', () => {
       fc.array(fc.oneof(piece, fc.string({ unit: 'grapheme', maxLength: 2 }))),
       pieces => {
         const typed = pieces.join('');
-        expect(callUrl(typed)).toMatch(/^tel:([\d+*,;]|%23)*$/);
+        expect(actionUrl('call', typed, 'ios')).toMatch(
+          /^tel:([\d+*,;]|%23)*$/,
+        );
         expect(textUrl([typed], 'android')).toMatch(/^smsto:\+?\d*$/);
         expect(decodeURIComponent(emailUrl([typed]))).not.toMatch(
           /[?,;\s]|&\w+=|@.*@/,

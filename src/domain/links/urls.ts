@@ -15,9 +15,6 @@ export const mailAddress = (typed: string): string =>
 const encodeAddress = (typed: string) =>
   encodeURIComponent(mailAddress(typed)).replace('%40', '@');
 
-export const callUrl = (number: string) =>
-  `tel:${dialString(number).replace(/#/g, '%23')}`;
-
 export function textUrl(numbers: readonly string[], platform: Platform) {
   const lines = numbers.map(lineNumber);
   if (platform === 'android') return `smsto:${lines.join(';')}`;
@@ -41,7 +38,7 @@ export function actionUrl(
 ): string {
   switch (action) {
     case 'call':
-      return callUrl(value);
+      return `tel:${dialString(value).replace(/#/g, '%23')}`;
     case 'text':
       return textUrl([value], platform);
     case 'faceTime':
