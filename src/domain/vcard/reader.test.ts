@@ -71,6 +71,10 @@ describe('properties', () => {
       { addresses: [{ label: 'home', street: '4 Quay Lane' }] },
     ],
     ['ADR:;;;Åre\nLABEL:Åre', { addresses: [{ label: '', city: 'Åre' }] }],
+    [
+      'ADR;TYPE=home;LABEL="4 Quay Lane\\nÅre^nSweden":;;;;;;',
+      { addresses: [{ label: 'home', street: '4 Quay Lane\nÅre\nSweden' }] },
+    ],
     ['X-MS-SPOUSE:Noa', { relations: [{ label: 'spouse', name: 'Noa' }] }],
     [
       'IMPP:xmpp:z@example.org',

@@ -1,6 +1,7 @@
 import type { Label } from '../../contact/labels';
 import type { PostalAddress, SocialProfile } from '../../contact/types';
 import { ADDRESS_COMPANIONS, ADDRESS_PARTS } from '../addresses';
+import { unescapeText } from '../escaping';
 import { MESSAGING_SERVICES, NO_SCHEME, serviceOf } from '../messaging';
 import {
   add,
@@ -38,6 +39,15 @@ const readAddress: PropertyReader = (draft, property) => {
     }
   }
   add(draft, 'addresses', address);
+};
+
+/** An ADR of vCard 4.0 may have no parts, and all its text in a parameter. */
+export const readPrintedAddress: PropertyReader = (draft, property) => {
+  const printed = property.head.parameters.get('LABEL');
+  if (!printed) return;
+  // RFC 6350 writes a line break there as \n, and RFC 6868 as ^n.
+  const street = unescapeText(printed).replaceAll('^n', '\n');
+  add(draft, 'addresses', { label: labelOf(draft, property), street });
 };
 
 const readMessagingUri: PropertyReader = (draft, property) => {

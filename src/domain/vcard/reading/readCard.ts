@@ -14,7 +14,7 @@ import {
 } from './draft';
 import { isPlainName, readFormattedFields } from './formattedFields';
 import { NO_HEAD } from './head';
-import { LIST_READERS } from './listFields';
+import { LIST_READERS, readPrintedAddress } from './listFields';
 import { MARK_READERS } from './markFields';
 import { DATA_URI, readPhoto } from './photoField';
 import { decodeValue, partsOf, type Property } from './property';
@@ -143,7 +143,10 @@ export function readCard(
   decodeAll(draft, properties, isUtf16);
   for (const property of properties) {
     const { head } = property;
-    if (isEmpty(property.value) && head.exactValue === undefined) continue;
+    if (isEmpty(property.value) && head.exactValue === undefined) {
+      if (head.name === 'ADR') readPrintedAddress(draft, property);
+      continue;
+    }
     const isAttachment = head.isBinary && head.name !== 'PHOTO';
     const reader = (!isAttachment && READERS.get(head.name)) || readOther;
     reader(draft, property);
