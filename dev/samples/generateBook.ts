@@ -1,6 +1,6 @@
 import { base, en, Faker } from '@faker-js/faker';
 import { createHash } from 'node:crypto';
-import { cardOf, makeCard } from '../../src/domain/contact/card';
+import { CARD_FIELDS, makeCard } from '../../src/domain/contact/card';
 import type { Card, Phone, Photo } from '../../src/domain/contact/types';
 import { createPeople } from './madeUpPerson';
 import { SECOND_CARDS } from './secondCards';
@@ -34,6 +34,17 @@ const withPhone = (card: Card, phone: Phone): Card => ({
   ...card,
   phones: [...card.phones, phone],
 });
+
+/** A copy with no undefined field, like a card from a phone or a file. */
+const withoutUnset = (card: Card) =>
+  makeCard(
+    Object.fromEntries(
+      CARD_FIELDS.filter(field => card[field] !== undefined).map(field => [
+        field,
+        card[field],
+      ]),
+    ),
+  );
 
 /** A shuffled, made-up address book in mixed scripts. One seed gives one book. */
 export function generateBook({
@@ -85,7 +96,9 @@ export function generateBook({
       while (canRepeat && random.datatype.boolean(0.1)) {
         cards.push(arrayElement(SECOND_CARDS)(card));
       }
-      made.push(...cards.map(each => ({ card: cardOf(each), person: people })));
+      made.push(
+        ...cards.map(each => ({ card: withoutUnset(each), person: people })),
+      );
       people++;
     }
   }

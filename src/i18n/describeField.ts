@@ -1,5 +1,6 @@
 import type { CardField, ListField } from '../domain/contact/card';
-import { addressText, isoDate } from '../domain/contact/noteLines';
+import { isoDate } from '../domain/contact/isoDate';
+import { addressText } from '../domain/contact/noteLines';
 import type { Card } from '../domain/contact/types';
 import type { Formats } from './formats';
 

@@ -3,7 +3,7 @@ import type { Photo } from '../../../src/domain/contact/types';
 const PIXELS = 256;
 
 /** Paints SVG paths on a square of 100 by 100. */
-export interface Brush {
+interface Brush {
   fill(color: string, path: string): void;
   line(color: string, width: number, path: string): void;
 }

@@ -1,6 +1,6 @@
 import { cardKey } from '../contact/fingerprint';
+import { photoKey } from '../contact/fingerprint';
 import type { ContactRecord } from '../contact/types';
-import { photoKey } from '../merging/mergeCards';
 import { missingValues } from '../merging/missingValues';
 import { differsFrom, type Journal, type JournalStep } from './journal';
 import { isStillThere, type Located } from './locate';

@@ -65,14 +65,3 @@ export const makeCard = (fields?: Partial<Card>): Card => ({
   extras: NONE,
   ...fields,
 });
-
-/** The card alone, without the ids and records that a contact adds to it. */
-export const cardOf = (source: Card): Card =>
-  makeCard(
-    Object.fromEntries(
-      CARD_FIELDS.filter(field => source[field] !== undefined).map(field => [
-        field,
-        source[field],
-      ]),
-    ),
-  );

@@ -1,5 +1,5 @@
 import { CARD_FIELDS } from './card';
-import type { Card } from './types';
+import type { Card, Photo } from './types';
 
 // Hermes would look up the global and its method at each call.
 const { imul } = Math;
@@ -30,14 +30,15 @@ export function valueKey(value: unknown): string {
   return `{${parts}}`;
 }
 
-/** Changes when any field does. A stored photo counts by its fingerprint. */
+export const photoKey = (photo?: Photo) =>
+  photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
+
+/** Changes when any field does. */
 export function cardKey(card: Card): string {
-  const { photo } = card;
-  const picture = photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
   let text = '';
   for (let i = 0; i < CARD_FIELDS.length; i++) {
     const field = CARD_FIELDS[i];
-    const value = field === 'photo' ? picture : card[field];
+    const value = field === 'photo' ? photoKey(card.photo) : card[field];
     if (value === undefined || (Array.isArray(value) && !value.length))
       continue;
     text += `\n${i}${valueKey(value)}`;

@@ -1,4 +1,5 @@
 import type { ListField, TextField } from './card';
+import { isoDate } from './isoDate';
 import type { Label } from './labels';
 import {
   standardCaptions,
@@ -26,13 +27,6 @@ const captioned = (key: CaptionKey) => (text: string, captions: Captions) =>
 // A merge notes a name whole, so its parts have only standard captions.
 const namePart = (caption: string) => (text: string) =>
   captionedLine(caption, '', text);
-
-const padded = (number: number, width: number) =>
-  String(number).padStart(width, '0');
-
-/** ISO 8601: 1984-05-09, or --05-09 without a year. */
-export const isoDate = ({ year, month, day }: PartialDate) =>
-  `${year === undefined ? '-' : padded(year, 4)}-${padded(month, 2)}-${padded(day, 2)}`;
 
 const WRITERS: {
   [Field in keyof NoteValues]: (

@@ -19,7 +19,7 @@ export interface Phone {
   number: string;
 }
 
-export interface Email {
+interface Email {
   label: Label;
   address: string;
 }
@@ -37,17 +37,17 @@ export interface PostalAddress {
   countryCode?: string;
 }
 
-export interface WebAddress {
+interface WebAddress {
   label: Label;
   url: string;
 }
 
-export interface LabeledDate {
+interface LabeledDate {
   label: Label;
   date: PartialDate;
 }
 
-export interface Relation {
+interface Relation {
   label: Label;
   name: string;
 }

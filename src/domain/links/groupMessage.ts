@@ -9,12 +9,12 @@ export const MAX_RECIPIENTS = 100;
 
 export type Channel = 'text' | 'email';
 
-export interface Recipient<Member> {
+interface Recipient<Member> {
   member: Member;
   address: string;
 }
 
-export interface Skipped<Member> {
+interface Skipped<Member> {
   member: Member;
   /** Who has the same number or address, when that is the reason. */
   sharesWith?: Member;

@@ -6,7 +6,7 @@ import { dialString, lineNumber } from './dialString';
 import { mailAddress } from './urls';
 
 /** A number or an address that an action can use, as the card has it. */
-export interface Target {
+interface Target {
   kind: 'phones' | 'emails';
   label: Label;
   value: string;

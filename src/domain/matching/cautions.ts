@@ -1,5 +1,5 @@
+import { photoKey } from '../contact/fingerprint';
 import type { Contact, Container } from '../contact/types';
-import { photoKey } from '../merging/mergeCards';
 import type { Doubt } from './types';
 
 /** What a merge would cost even if the cards are one person. The user must see it first. */

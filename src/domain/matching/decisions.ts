@@ -21,7 +21,7 @@ export interface Decision {
 }
 
 /** The contact that each card of a decision is today. A card that is gone has none. */
-export type Whereabouts = ReadonlyMap<DecidedCard, Contact>;
+type Whereabouts = ReadonlyMap<DecidedCard, Contact>;
 
 const holdsRecordOf = (contact: Contact, ref: PersonRef) =>
   contact.records.some(({ id }) => ref.recordIds.includes(id));

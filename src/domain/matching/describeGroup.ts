@@ -30,7 +30,7 @@ export function describeGroup(
   let evidence: Evidence[] | undefined;
   let doubts: Doubt[] | undefined;
   return {
-    id: contactIds.slice().sort().join('\n'),
+    id: [...contactIds].sort().join('\n'),
     contactIds,
     people,
     rules: rulesBetween(sides),

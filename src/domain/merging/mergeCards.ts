@@ -5,16 +5,17 @@ import {
   TEXT_FIELDS,
   type CardField,
 } from '../contact/card';
+import { photoKey } from '../contact/fingerprint';
 import { personName } from '../contact/names';
 import type { Captions } from '../contact/noteCaptions';
 import { noteLine, withNoteLines, type NoteValues } from '../contact/noteLines';
-import type { Card, Photo } from '../contact/types';
+import type { Card } from '../contact/types';
 import { mergeList } from './mergeLists';
 import { holdsName, nameSources } from './mergeNames';
 import { holds, isSameText } from './values';
 
 /** A value that lost its field to another card's, or another card's own note. */
-export interface NotedValue {
+interface NotedValue {
   source: number;
   field: keyof NoteValues;
   line: string;
@@ -105,9 +106,6 @@ function mergeLists({ cards, card, sources, lose }: Draft) {
     outlabelled.forEach(({ source, value }) => lose(source, field, value));
   }
 }
-
-export const photoKey = (photo?: Photo) =>
-  photo?.kind === 'stored' ? photo.fingerprint : photo?.base64;
 
 /** One card with every value of these. What has no field left goes into the note. */
 export function mergeCards(

@@ -1,13 +1,14 @@
-import { LIST_FIELDS, TEXT_FIELDS, type CardField } from '../contact/card';
+import {
+  LIST_FIELDS,
+  TEXT_FIELDS,
+  type CardField,
+  type TextField,
+} from '../contact/card';
 import { collapseSpaces } from '../contact/normalize';
 import type { Card } from '../contact/types';
 import { holds, isSameText, lineKey, type ListValue } from './values';
 
-function lacksText(
-  field: (typeof TEXT_FIELDS)[number],
-  wanted = '',
-  actual = '',
-) {
+function lacksText(field: TextField, wanted = '', actual = '') {
   if (wanted.trim() === '' || isSameText(wanted, actual)) return false;
   if (field !== 'note') return true;
   const kept = collapseSpaces(actual);

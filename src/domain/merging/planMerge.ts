@@ -6,7 +6,7 @@ import { canBePrimary, choosePrimary, holdsWholeCards } from './choosePrimary';
 import { mergeCards, type Merge } from './mergeCards';
 import { nameFullness } from './mergeNames';
 
-export interface MergeSetting {
+interface MergeSetting {
   containers: readonly Container[];
   notesAvailable: boolean;
 }

@@ -41,5 +41,5 @@ export function lineKey(value: ListValue) {
   return 'address' in value ? foldedText(value.address) : '';
 }
 
-export const fullness = (value: ListValue | PartialDate) =>
+export const fullness = (value: ListValue) =>
   'number' in value ? numberFullness(value.number) : partsOf(value).length;

@@ -1,3 +1,4 @@
+import { addTo } from '../matching/collections';
 import { COST, type Entry, type Term } from './entry';
 import type { Needle } from './query';
 
@@ -45,9 +46,7 @@ function createShelves() {
     let shelf = byOpening.get(opening);
     if (!shelf) {
       byOpening.set(opening, (shelf = { terms: [], positions: [] }));
-      const siblings = byInitial.get(opening[0]);
-      if (siblings) siblings.push(shelf);
-      else byInitial.set(opening[0], [shelf]);
+      addTo(byInitial, opening[0], shelf);
     }
     return shelf;
   }

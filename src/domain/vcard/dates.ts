@@ -20,12 +20,6 @@ export const isOrdinaryDate = (date: PartialDate) =>
   (date.year === undefined ||
     (date.year > 0 && date.year <= 9999 && date.year !== OMITTED_YEAR));
 
-const pad = (number: number, length: number) =>
-  number < 0 ? String(number) : String(number).padStart(length, '0');
-
-export const formatDate = ({ year, month, day }: PartialDate) =>
-  `${year === undefined ? '-' : pad(year, 4)}-${pad(month, 2)}-${pad(day, 2)}`;
-
 function yearFirst(match: RegExpExecArray | null): PartialDate | undefined {
   if (!match) return undefined;
   const year = Number(match[1]);

@@ -4,8 +4,9 @@ import {
   everyFieldCard,
   TINY_JPEG,
 } from '../../../test/support/everyFieldCard';
+import { readVCards } from '../../../test/support/readVCards';
 import { isProblem } from '../problem';
-import { createVCardReader, readVCards } from './reader';
+import { createVCardReader } from './reader';
 import { writeVCard } from './writer';
 
 const NAMES = ['backup-1', 'phone-2.1', 'server-4.0'];

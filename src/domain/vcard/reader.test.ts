@@ -1,7 +1,8 @@
 import { TINY_JPEG } from '../../../test/support/everyFieldCard';
+import { readVCards } from '../../../test/support/readVCards';
 import { makeCard } from '../contact/card';
 import { MAX_CARD_BYTES, MAX_CARD_VALUES, MAX_CARDS } from './limits';
-import { createVCardReader, readVCards } from './reader';
+import { createVCardReader } from './reader';
 
 const vcard = (...lines) =>
   ['BEGIN:VCARD', ...lines, 'END:VCARD', ''].join('\r\n');

@@ -5,10 +5,10 @@ import {
   everyFieldCard,
   TINY_JPEG,
 } from '../../../test/support/everyFieldCard';
+import { readVCards } from '../../../test/support/readVCards';
 import { makeCard } from '../contact/card';
 import { STANDARD_LABELS } from '../contact/labels';
 import { MAX_CARD_VALUES } from './limits';
-import { readVCards } from './reader';
 import { writeSharedVCard, writeVCard } from './writer';
 
 const AWKWARD = [

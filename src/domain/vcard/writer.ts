@@ -1,8 +1,8 @@
+import { isoDate } from '../contact/isoDate';
 import { CONTACT_ACTIONS, type Marks } from '../contact/marks';
 import { displayName } from '../contact/names';
 import type { Card, Photo } from '../contact/types';
 import { isUserGroup } from './categories';
-import { formatDate } from './dates';
 import { ACCOUNT, CALENDAR_BIRTHDAY, STAR } from './ownNames';
 import type { CardEntry } from './types';
 import { CardLines, parameter } from './writing/CardLines';
@@ -55,7 +55,7 @@ function writeBirthdays(lines: CardLines, card: Card) {
   const { calendar, era, isLeapMonth } = card.calendarBirthday;
   lines.addParts(CALENDAR_BIRTHDAY, [
     calendar,
-    formatDate(card.calendarBirthday),
+    isoDate(card.calendarBirthday),
     era?.toString(),
     isLeapMonth?.toString(),
   ]);

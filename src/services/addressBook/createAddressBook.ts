@@ -1,6 +1,6 @@
+import { photoKey } from '../../domain/contact/fingerprint';
 import type { Card, Container, Photo } from '../../domain/contact/types';
 import { holdsWholeCards } from '../../domain/merging/choosePrimary';
-import { photoKey } from '../../domain/merging/mergeCards';
 import { Problem } from '../../domain/problem';
 import type { PhonePlatform } from '../Device';
 import { pagesOf } from '../pagesOf';

@@ -1,7 +1,7 @@
 import { everyFieldCard } from '../../../test/support/everyFieldCard';
 import { person } from '../../../test/support/people';
+import { readVCards } from '../../../test/support/readVCards';
 import { startCore, testPhone } from '../../../test/support/testPhone';
-import { readVCards } from '../../domain/vcard/reader';
 import { backUp } from './backUp';
 import { backupFile, deleteBackup, listBackups } from './catalog';
 

@@ -4,13 +4,13 @@ import { prepareRestore, restoreFile } from '../../../dev/restoreFile';
 import { cardArbitrary } from '../../../test/support/cardArbitrary';
 import { everyFieldCard } from '../../../test/support/everyFieldCard';
 import { person } from '../../../test/support/people';
+import { readVCards } from '../../../test/support/readVCards';
 import { backupOf, pickedFile } from '../../../test/support/restoring';
 import { testPhone } from '../../../test/support/testPhone';
 import { CARD_FIELDS } from '../../domain/contact/card';
 import { valueKey } from '../../domain/contact/fingerprint';
 import { personName } from '../../domain/contact/names';
 import { noteLine } from '../../domain/contact/noteLines';
-import { readVCards } from '../../domain/vcard/reader';
 
 const entriesIn = text => readVCards(new TextEncoder().encode(text)).entries;
 

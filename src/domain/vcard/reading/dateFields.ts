@@ -1,6 +1,7 @@
+import { isoDate } from '../../contact/isoDate';
 import type { Label } from '../../contact/labels';
 import type { CalendarDate } from '../../contact/types';
-import { formatDate, parseDate, parseExactDate } from '../dates';
+import { parseDate, parseExactDate } from '../dates';
 import { CALENDAR_BIRTHDAY } from '../ownNames';
 import {
   add,
@@ -41,7 +42,7 @@ const readBirthday: PropertyReader = (draft, property) => {
   const date = dateOf(draft, property);
   if (!date) return;
   if (!card.birthday) card.birthday = date;
-  else if (formatDate(card.birthday) !== formatDate(date)) {
+  else if (isoDate(card.birthday) !== isoDate(date)) {
     keepAsExtra(draft, property);
   }
 };

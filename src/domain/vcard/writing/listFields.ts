@@ -1,3 +1,4 @@
+import { isoDate } from '../../contact/isoDate';
 import type { Label } from '../../contact/labels';
 import type {
   Card,
@@ -8,7 +9,7 @@ import type {
   SocialProfile,
 } from '../../contact/types';
 import { ADDRESS_COMPANIONS, ADDRESS_PARTS } from '../addresses';
-import { formatDate, isOrdinaryDate, OMITTED_YEAR } from '../dates';
+import { isOrdinaryDate, OMITTED_YEAR } from '../dates';
 import { escapeParameter } from '../escaping';
 import { NO_SCHEME, schemeOf } from '../messaging';
 import { EXTRA, OWN_PREFIX } from '../ownNames';
@@ -51,8 +52,8 @@ export function writeDate(
     date.year === undefined ? `${name};X-APPLE-OMIT-YEAR=${year}` : name,
     NO_TYPES,
     label,
-    formatDate({ year, month, day }),
-    isOrdinaryDate(date) ? undefined : formatDate(date),
+    isoDate({ year, month, day }),
+    isOrdinaryDate(date) ? undefined : isoDate(date),
   );
 }
 

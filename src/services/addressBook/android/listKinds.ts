@@ -1,6 +1,6 @@
 import type { ListField } from '../../../domain/contact/card';
+import { isoDate } from '../../../domain/contact/isoDate';
 import type { Label } from '../../../domain/contact/labels';
-import { isoDate } from '../../../domain/contact/noteLines';
 import type { Card } from '../../../domain/contact/types';
 import { ANDROID_RELATIONS } from '../../../domain/vcard/labelCodes';
 import { filled } from '../filled';

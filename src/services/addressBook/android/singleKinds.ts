@@ -1,5 +1,5 @@
 import type { TextField } from '../../../domain/contact/card';
-import { isoDate } from '../../../domain/contact/noteLines';
+import { isoDate } from '../../../domain/contact/isoDate';
 import type { Card } from '../../../domain/contact/types';
 import { filled } from '../filled';
 import { BIRTHDAY_TYPE, parseEventDate } from './events';
