@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +17,13 @@ import { holdsWholeCards } from '../../../domain/merging/choosePrimary';
 import { Problem } from '../../../domain/problem';
 import { useContact } from '../../../hooks/useContact';
 import { useBook, useCore } from '../../../hooks/useCore';
-import { useAsk, useAttempt, useToast } from '../../../hooks/useFeedback';
+import { useAttempt, useToast } from '../../../hooks/useFeedback';
 import type { ScreenProps } from '../../../navigation/routes';
 import { addContact, editContact } from '../../../usecases/saveContact';
 import { ContactAccounts } from '../detail/ContactPlaces';
 import { AccountField } from './AccountField';
 import { BirthdayFields } from './BirthdayFields';
+import { DiscardGuard } from './DiscardGuard';
 import { FormField } from './FormField';
 import { LabeledRows } from './LabeledRows';
 
@@ -46,7 +47,6 @@ export function ContactEditScreen({
   const { contactId, phone } = route.params ?? {};
   const { t } = useTranslation();
   const core = useCore();
-  const ask = useAsk();
   const attempt = useAttempt();
   const toast = useToast();
   const contact = useContact(contactId);
@@ -62,22 +62,8 @@ export function ContactEditScreen({
       contactFormSchema(initial, core.services.clock.now()),
     ),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
   const saved = useRef(false);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    const leave =
-      saved.current ||
-      (await ask({
-        icon: 'create-outline',
-        tone: 'danger',
-        title: t('edit.discardTitle'),
-        message: t('edit.discardMessage'),
-        confirm: t('edit.discard'),
-        decline: t('edit.keepEditing'),
-      }));
-    if (leave) navigation.dispatch(data.action);
-  });
 
   function report(dropped: CardField[]) {
     const failure = dropped.length > 0;
@@ -98,7 +84,7 @@ export function ContactEditScreen({
       const { dropped } = await editContact(core, contact, initial, values);
       saved.current = true;
       navigation.goBack();
-      if (isDirty) report(dropped);
+      if (!isEqual(form.getValues(), initial)) report(dropped);
     }
   }
 
@@ -120,6 +106,7 @@ export function ContactEditScreen({
       }
     >
       <FormProvider {...form}>
+        <DiscardGuard saved={saved} />
         <Panel>
           {FORM_TEXTS.map((name, index) => (
             <FormField

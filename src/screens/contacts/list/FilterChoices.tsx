@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import {
@@ -71,7 +71,9 @@ export function ValueChoices({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const [limit, setLimit] = useState(VALUES_AT_A_TIME);
+  const [wanted, setWanted] = useState(VALUES_AT_A_TIME);
+  // The sheet starts to rise with the rows that it has room for.
+  const limit = useDeferredValue(wanted, FEWEST_FOR_SEARCH);
   const values = useMemo(
     () => countValues(preview({ [field]: undefined }), field),
     [field, preview],
@@ -111,7 +113,7 @@ export function ValueChoices({
         <Button
           variant="secondary"
           label={t('common.showMore')}
-          onPress={() => setLimit(limit + VALUES_AT_A_TIME)}
+          onPress={() => setWanted(limit + VALUES_AT_A_TIME)}
         />
       )}
     </Stack>
