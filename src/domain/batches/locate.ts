@@ -143,7 +143,7 @@ function outcomeOf(
     // The planned print stays, so that an edit since the interruption shows as one.
     // A photo that was never read back cannot be told from a later one.
     const photoPrint = after.photoPrint ?? (now.card.photo && 'unread');
-    const seen = { ...after, photoPrint };
+    const seen = { ...after, keys: refKeys(now.card), photoPrint };
     if (!before) return usedIds.has(now.id) ? seen : { ...seen, id: now.id };
     const isWritten =
       onlyMarks ||
