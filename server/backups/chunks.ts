@@ -84,6 +84,8 @@ export async function writeChunks(
   );
   let [{ next }] = rows;
   const numbers: number[] = [];
+  // A first backup can repeat only its own cards, so it needs no look-ups.
+  const ownOnly = next === 0 ? new Map<string, number>() : undefined;
 
   for (const { batch, size: batchSize } of inBatches(cut(upload))) {
     const bytes = await upload.read(batch[0].start, batchSize);
@@ -93,10 +95,8 @@ export async function writeChunks(
       const hash = createHash('sha256').update(uid).update(body).digest('hex');
       return { offset, size, hash };
     });
-    const known = await findNumbers(
-      client,
-      chunks.map(chunk => chunk.hash),
-    );
+    const hashes = chunks.map(chunk => chunk.hash);
+    const known = ownOnly ?? (await findNumbers(client, hashes));
     const fresh = [];
     for (const chunk of chunks) {
       let number = known.get(chunk.hash);
