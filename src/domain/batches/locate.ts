@@ -22,6 +22,8 @@ interface Sought extends Trace {
   fate?: 'deleted' | 'planned';
   /** It was never read back, so its account may have dropped every phone and email. */
   isUnread?: boolean;
+  /** The records that were merged into it. */
+  sources?: readonly ContactRecord[];
 }
 
 const prints = ({ print, formerPrint }: Sought) =>
@@ -64,12 +66,13 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
     journal.people.flatMap(({ traces }) => traces.map(t => [t.id, t] as const)),
   );
   const touched: Sought[] = [];
-  function addWrites({ writes }: JournalStep, isUnread: boolean) {
+  function addWrites({ writes, deletes }: JournalStep, isUnread: boolean) {
     for (const { before, after } of writes) {
       const formerPrint = before && traceOf(before).print;
       const fate = isUnread && !before ? 'planned' : undefined;
+      const sources = before && deletes;
       // With the spread first, V8 would give each copy a hidden class of its own.
-      touched.push({ formerPrint, fate, isUnread, ...after });
+      touched.push({ formerPrint, fate, isUnread, sources, ...after });
     }
   }
   for (const step of journal.steps) {
@@ -83,6 +86,24 @@ export function* soughtIn(journal: Journal, containers: readonly Container[]) {
   for (const step of journal.pending) addWrites(step, true);
   for (const { id } of touched) untouched.delete(id);
   return [...untouched.values(), ...touched];
+}
+
+/** A merge never deletes its survivor, so a lone card that could be either is not the source. */
+function reclaim(survivor: Sought, located: Located) {
+  for (const source of survivor.sources ?? []) {
+    const record = located.get(source.id);
+    if (!record || record.id === source.id) continue;
+    const { containerId, name, print } = traceOf(record);
+    const mayLackFields =
+      survivor.isUnread &&
+      name === survivor.name &&
+      print !== traceOf(source).print;
+    if (containerId !== survivor.containerId) continue;
+    if (print !== survivor.print && !mayLackFields) continue;
+    located.delete(source.id);
+    located.set(survivor.id, record);
+    return;
+  }
 }
 
 /** Finds each sought record among the candidates, none of them twice. */
@@ -108,17 +129,22 @@ export function* locate(
     traced.push({ ...traceOf(record), record });
     yield;
   }
-  const { pairs, deleted } = yield* pairOff(astray, traced, SUREST_FIRST);
+  const { pairs, deleted: unfound } = yield* pairOff(
+    astray,
+    traced,
+    SUREST_FIRST,
+  );
   for (const [{ id }, { record }] of pairs) {
     located.set(id, record);
     unclaimed.delete(record.id);
   }
   // A card without a phone or email has only its id left once it is renamed.
-  for (const { id, containerId, keys, fate } of deleted) {
+  for (const { id, containerId, keys, fate } of unfound) {
     if (keys.length > 0 || fate === 'deleted') continue;
     const record = unclaimed.get(id);
     if (record?.containerId === containerId) located.set(id, record);
   }
+  for (const one of unfound) if (!located.has(one.id)) reclaim(one, located);
   return located;
 }
 

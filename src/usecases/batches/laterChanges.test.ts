@@ -330,3 +330,14 @@ test('a linked card that a killed merge never reached keeps its star', async () 
     (await recordsOn(phone)).find(({ name }) => name === 'A Ruiz'),
   ).toMatchObject(starred);
 });
+
+test('the survivor of a killed merge is not taken for its deleted twin under a new id', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Ana Ruiz', { mobile, star: 0 }), ana],
+  });
+  await killedAtWrite(phone, 2, () => runBatch(core, merging(everyone(core))));
+  await phone.contacts.changeIds();
+  const batches = await listBatches(await startCore(phone));
+  expect(await recordsOn(phone)).toMatchObject([starred]);
+  expect(batches).toMatchObject([{ done: 1 }]);
+});
