@@ -34,6 +34,8 @@ test.each([
   ['Ana Ruiz', email, '', { ...email, givenName: 'A. Ruiz' }],
   ['Ana Ruiz', { ...mobile, middleName: 'Eva' }, 'Ruiz Ana', mobile],
   ['Ana Ruiz', mobile, 'ana ruíz', email],
+  ['Jean-Luc Roy', {}, 'Jean Luc Roy', {}],
+  ['Bob Hale Jr.', {}, 'Bob Hale Jnr', {}],
   ['Ana Ruiz', born(), 'Ana Ruiz', born(1980)],
   [
     'Ana Ruiz',
