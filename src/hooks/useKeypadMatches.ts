@@ -8,6 +8,7 @@ import {
 import type { Search } from './useContactSearch';
 import { useBook, useCore } from './useCore';
 import { createDerivation, useDerived } from './useDerived';
+import { useFavoritePeople } from './useFavoritePeople';
 import { useLagging } from './useLagging';
 import { useContactListing } from './useSortedContacts';
 
@@ -31,15 +32,23 @@ export function useKeypadMatches(typed: string): Search<Contact> {
     [contacts, favorites],
   );
 
-  const progress = isCurrent && !isLoading ? 'done' : 'indexing';
+  const { people } = useFavoritePeople();
+  const status = isCurrent && !isLoading ? 'done' : 'indexing';
   return useMemo(() => {
-    const found = dialled ? latest?.value.find(dialled, starred) : starred;
+    if (!dialled) {
+      return {
+        query: '',
+        results: people,
+        matchOf: () => undefined,
+        status: 'idle',
+      };
+    }
+    const found = latest?.value.find(dialled, starred);
     return {
       query: dialled,
       results: found?.map(at => contacts[at]) ?? NOBODY,
-      matchOf: card =>
-        dialled ? latest?.value.mark(card, dialled) : undefined,
-      status: dialled ? progress : 'idle',
+      matchOf: card => latest?.value.mark(card, dialled),
+      status,
     };
-  }, [contacts, dialled, latest, progress, starred]);
+  }, [contacts, dialled, latest, people, starred, status]);
 }

@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import type { Contact } from '../../domain/contact/types';
 import { useCore, useSetting } from '../../hooks/useCore';
+import { useFavoritePeople } from '../../hooks/useFavoritePeople';
 import { useAttempt } from '../../hooks/useFeedback';
 import { useFormats } from '../../hooks/useLocale';
 import { useRoutes } from '../../navigation/routes';
@@ -23,7 +24,6 @@ import { reorderFavorites } from '../../usecases/favorites/stars';
 import { FavoriteCard, LIFT_DELAY_MS, MOVES, type Move } from './FavoriteCard';
 import { FavoriteOptions } from './FavoriteOptions';
 import { SystemStarsOffer } from './SystemStarsOffer';
-import { useFavoritePeople } from './useFavoritePeople';
 import { useFewAtATime } from './useFewAtATime';
 
 export function FavoritesScreen() {

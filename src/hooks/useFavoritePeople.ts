@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useBook, useCore } from '../../hooks/useCore';
+import { useBook, useCore } from './useCore';
 
 /** The starred people who are on the phone, in the user's order. */
 export function useFavoritePeople() {
