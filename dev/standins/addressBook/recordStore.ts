@@ -123,7 +123,8 @@ export async function openRecordStore(disk: Disk) {
 
   return {
     all: () => between(0, counts.places),
-    find: (ids: readonly string[]) => ids.flatMap(id => byId.get(id) ?? []),
+    find: (ids: readonly string[]) =>
+      ids.map(id => byId.get(id)).filter(record => record !== undefined),
     linkedTo,
     async readPhoto(id: string) {
       const record = byId.get(id);

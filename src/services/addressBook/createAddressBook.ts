@@ -56,7 +56,7 @@ export function createAddressBook({
       .map(mapping.toRecord)
       .map(refusals.markRecord);
     const byId = new Map(records.map(record => [record.id, record]));
-    return ids.flatMap(id => byId.get(id) ?? []);
+    return ids.map(id => byId.get(id)).filter(record => record !== undefined);
   }
 
   // A restored card is fitted for its preview, its journal and its write.
