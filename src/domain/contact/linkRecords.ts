@@ -25,11 +25,12 @@ function addLinkedCard(shown: Card, linked: Card): Card {
   return united;
 }
 
+// With the spread first, V8 would give each contact a hidden class of its own.
 const contactOf = (card: Card, records: readonly ContactRecord[]): Contact => ({
-  ...card,
   id: records[0].contactId,
   containerId: records[0].containerId,
   records,
+  ...card,
 });
 
 /**
