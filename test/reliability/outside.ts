@@ -4,7 +4,7 @@ import { card } from '../support/people';
 import { anyPick, choice, pick } from './choices';
 import type { Handset } from './handset';
 import type { Terms } from './oracle';
-import { isAbout, tokensOf, type Sight } from './sight';
+import { isAbout, tokensOf, type SeenRecord, type Sight } from './sight';
 import {
   anyKind,
   anyName,
@@ -66,23 +66,40 @@ const rename = event(
   },
 );
 
+async function remove(
+  { handset, sight }: Surroundings,
+  record?: SeenRecord,
+): Promise<Terms | void> {
+  if (!record) return;
+  const person = sight.people.find(one => one.records.includes(record))!;
+  // Records that keep none of the person's numbers need not keep the star.
+  const rest = tokensOf(person.records.filter(one => one !== record));
+  await handset.system.remove([record.id]);
+  return {
+    removes: fact =>
+      record.tokens.includes(fact.what) ||
+      (!rest.some(isPhone) && isAbout(fact, person)),
+  };
+}
+
 const deleteRecord = event(
   'deleteRecord',
   { which: anyPick },
-  async ({ handset, sight }, { which }) => {
-    const record = pick(sight.records, which);
-    if (!record) return;
-    const person = sight.people.find(one => one.records.includes(record))!;
-    // Records that keep none of the person's numbers need not keep the star.
-    const rest = tokensOf(person.records.filter(one => one !== record));
-    await handset.system.remove([record.id]);
-    return {
-      removes: fact =>
-        record.tokens.includes(fact.what) ||
-        (!rest.some(isPhone) && isAbout(fact, person)),
-    };
-  },
+  (around, { which }) => remove(around, pick(around.sight.records, which)),
 );
+
+/** The user finishes a merge or a move by hand. */
+const deleteOriginal = event('deleteOriginal', {}, around => {
+  const { records } = around.sight;
+  const isCopied = (one: SeenRecord) =>
+    records.some(
+      other => other !== one && one.tokens.every(t => other.tokens.includes(t)),
+    );
+  const fullestFirst = records
+    .filter(isCopied)
+    .sort((a, b) => b.tokens.length - a.tokens.length);
+  return remove(around, fullestFirst.at(0));
+});
 
 const addRecord = event(
   'addRecord',
@@ -107,6 +124,7 @@ const limitAccess = event('limitAccess', {}, async ({ handset }) => {
 export const anyOutsideEvent = fc.oneof(
   { arbitrary: changeIds, weight: 4 },
   { arbitrary: newValue, weight: 3 },
+  { arbitrary: deleteOriginal, weight: 3 },
   rename,
   deleteRecord,
   addRecord,

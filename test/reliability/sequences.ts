@@ -103,7 +103,7 @@ const anyCommand = fc.oneof(
   { weight: 2, arbitrary: byUser(actions.move, inBatch) },
   { weight: 4, arbitrary: byUser(actions.restore, inBatch) },
   { weight: 5, arbitrary: byUser(actions.undo, upTo(12)) },
-  { weight: 4, arbitrary: outside },
+  { weight: 5, arbitrary: outside },
   { weight: 1, arbitrary: restart },
 );
 
