@@ -3,7 +3,7 @@ import { droppedField, noGap, noNotes } from './gaps';
 import { nothingIsLost } from './sequences';
 
 /** For each phone. */
-const numRuns = Number(process.env.SEQUENCES ?? 60);
+const numRuns = Number(process.env.SEQUENCES ?? 150);
 
 const PHONES = [
   { platform: 'ios', kind: 'that stores everything', anyGap: noGap },

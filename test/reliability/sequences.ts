@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import type { PhonePlatform } from '../../src/services/Device';
 import * as actions from './actions';
+import { isAmong, marksGained } from './debts';
 import type { Gap } from './gaps';
 import { anyMishap, createHandset } from './handset';
 import { createOracle, type Oracle } from './oracle';
 import { anyOutsideEvent, type Surroundings } from './outside';
-import type { Sight } from './sight';
+import type { Fact, Sight } from './sight';
 import { anySketch, createMint } from './tokens';
 
 interface World extends Omit<Surroundings, 'sight'> {
@@ -78,12 +79,21 @@ const byUser = (
           const intent = await action.make({ core, sight, mint });
           if (!intent) return;
           if (meanwhile) await happen(meanwhile, oracle, world);
+          // The oracle's copy has passed a deleted card's marks to a look-alike. The app has not.
+          const foreseen = marksGained(sight, oracle.sight());
           const places = placesIn(oracle.sight());
           const isDone = await handset.attempt(intent.confirm, mishap);
           if (handset.isRunning()) await handset.open();
           else world.hasUnseenChange ||= anyAction === actions.edit;
           const adds = isDone && !meanwhile ? intent.adds : [];
-          await oracle.check({ ...intent, adds });
+          const removes = ({ what, of }: Fact) =>
+            intent.removes?.({ what, of }) ||
+            (!!of &&
+              isAmong(foreseen, {
+                what,
+                of: of.filter(t => places.includes(t)),
+              }));
+          await oracle.check({ ...intent, adds, removes });
           const added = placesIn(oracle.sight()).filter(
             place => !places.includes(place),
           );
