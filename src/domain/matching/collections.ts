@@ -45,12 +45,16 @@ export const inBoth = <Item>(
 
 /** Disjoint sets of the numbers below `size`. A set's root is its lowest number. */
 export function createUnionFind(size: number) {
-  const parents = new Int32Array(size);
-  for (let i = 0; i < size; i++) parents[i] = i;
+  /** How far below each number its parent is. All start as roots, at 0. */
+  const drops = new Int32Array(size);
 
   function find(member: number) {
     let at = member;
-    while (parents[at] !== at) at = parents[at] = parents[parents[at]];
+    while (drops[at] !== 0) {
+      // Pointing at the grandparent halves the path.
+      drops[at] += drops[at - drops[at]];
+      at -= drops[at];
+    }
     return at;
   }
 
@@ -58,8 +62,8 @@ export function createUnionFind(size: number) {
   function unite(a: number, b: number) {
     const rootA = find(a);
     const rootB = find(b);
-    if (rootA < rootB) parents[rootB] = rootA;
-    else parents[rootA] = rootB;
+    if (rootA < rootB) drops[rootB] = rootB - rootA;
+    else drops[rootA] = rootA - rootB;
     return rootA !== rootB;
   }
 
