@@ -1,7 +1,7 @@
 import type { PartialDate } from '../contact/types';
 import { inBoth, some } from './collections';
 import { compareNames } from './nameAgreement';
-import { likelyMobilesOf, mobilesOf, type Person } from './person';
+import { detailsOf, likelyMobilesOf, mobilesOf, type Person } from './person';
 import { hasBothParts, namesGeneration, type Name } from './readName';
 import { isEmailLine } from './ruleKeys';
 import type { Doubt } from './types';
@@ -57,8 +57,8 @@ function namesAgree(a: Person, b: Person) {
 function detailsDiffer(a: Person, b: Person, shared: SharedLines) {
   const hasOwn = (values: Set<string>) =>
     some(values, value => !shared.has(value));
-  return some(b.details, ([kind, theirs]) => {
-    const ours = a.details.get(kind);
+  return some(detailsOf(b), ([kind, theirs]) => {
+    const ours = detailsOf(a).get(kind);
     return (
       ours !== undefined &&
       hasOwn(ours) &&

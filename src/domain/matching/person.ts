@@ -11,57 +11,74 @@ export interface Person<Source extends Card = Card> {
   birthdays: PartialDate[];
   /** The normalized phones and emails that can match. */
   lines: Set<string>;
-  /** Normalized values by their kind: mobiles, work emails, company and so on. */
-  details: Map<string, Set<string>>;
+  /** What `detailsOf` has worked out so far. Most people differ by name, and need none. */
+  known: { details: Details; cardCount: number } | undefined;
 }
+
+/** Normalized values by their kind: mobiles, work emails, company and so on. */
+type Details = Map<string, Set<string>>;
 
 const MOBILE = 'mobile';
 const UNLABELLED_PHONE = 'phone:';
 const NONE: ReadonlySet<string> = new Set();
 
-export const mobilesOf = (person: Person) => person.details.get(MOBILE) ?? NONE;
+function addDetails(details: Details, { company, phones, emails }: Card) {
+  function add(kind: string, value?: string) {
+    if (value)
+      details.set(kind, (details.get(kind) ?? new Set<string>()).add(value));
+  }
+  if (company) add('company', normalizeName(company));
+  for (const { label, number } of phones) {
+    const kind = isMobileLabel(label)
+      ? MOBILE
+      : UNLABELLED_PHONE + (label === 'other' ? '' : label);
+    add(kind, phoneKey(number) ?? phoneDigits(number));
+  }
+  for (const { label, address } of emails) {
+    add(`email:${label}`, emailLine(address));
+  }
+}
+
+export function detailsOf(person: Person): Details {
+  const known = (person.known ??= { details: new Map(), cardCount: 0 });
+  while (known.cardCount < person.cards.length) {
+    addDetails(known.details, person.cards[known.cardCount++].card);
+  }
+  return known.details;
+}
+
+export const mobilesOf = (person: Person) =>
+  detailsOf(person).get(MOBILE) ?? NONE;
 
 /** Where no number is called a mobile, one without a label probably is. */
-export const likelyMobilesOf = ({ details }: Person) =>
-  details.get(MOBILE) ?? details.get(UNLABELLED_PHONE) ?? NONE;
+export function likelyMobilesOf(person: Person) {
+  const details = detailsOf(person);
+  return details.get(MOBILE) ?? details.get(UNLABELLED_PHONE) ?? NONE;
+}
 
 export const fullNamesOf = (person: Person) =>
   person.names.flatMap(name => name.full ?? []);
-
-function addDetail({ details }: Person, kind: string, value?: string) {
-  if (value)
-    details.set(kind, (details.get(kind) ?? new Set<string>()).add(value));
-}
 
 export const nobody = <Source extends Card>(): Person<Source> => ({
   cards: [],
   names: [],
   birthdays: [],
   lines: new Set(),
-  details: new Map(),
+  known: undefined,
 });
 
-export function personOf<Source extends Card>(keyed: Keyed<Source>) {
-  const { card } = keyed;
+export function personOf<Source extends Card>(
+  keyed: Keyed<Source>,
+): Person<Source> {
+  const { birthday } = keyed.card;
   const name = readName(keyed);
-  const person: Person<Source> = {
+  return {
     cards: [keyed],
     names: name ? [name] : [],
-    birthdays: card.birthday ? [card.birthday] : [],
+    birthdays: birthday ? [birthday] : [],
     lines: new Set(keyed.lines),
-    details: new Map(),
+    known: undefined,
   };
-  if (card.company) addDetail(person, 'company', normalizeName(card.company));
-  for (const { label, number } of card.phones) {
-    const kind = isMobileLabel(label)
-      ? MOBILE
-      : UNLABELLED_PHONE + (label === 'other' ? '' : label);
-    addDetail(person, kind, phoneKey(number) ?? phoneDigits(number));
-  }
-  for (const { label, address } of card.emails) {
-    addDetail(person, `email:${label}`, emailLine(address));
-  }
-  return person;
 }
 
 const isSameDate = (a: PartialDate, b: PartialDate) =>
@@ -84,8 +101,5 @@ export function absorb<Source extends Card>(
     }
   }
   other.lines.forEach(line => person.lines.add(line));
-  other.details.forEach((values, kind) =>
-    values.forEach(value => addDetail(person, kind, value)),
-  );
   return person;
 }
