@@ -123,6 +123,11 @@ export async function passMarks(core: Core, journal: Journal, found: Located) {
   await write(journal.people);
 }
 
+function onlyLooksAlike(trace: Trace, located: Located) {
+  const now = located.get(trace.id);
+  return !!now && now.id !== trace.id && differsFrom(trace, now);
+}
+
 function beyond(known: Marks, { favorite, groups }: Marks): Marks {
   return {
     favorite: known.favorite ? undefined : favorite,
@@ -152,12 +157,8 @@ export async function returnMarks(
     ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
   ];
   // Undo takes marks off without asking, so never off a card that only looks alike.
-  const isSure = ({ onlyMarks, after }: JournalStep['writes'][number]) => {
-    const now = found.get(after.id);
-    return (
-      !onlyMarks || !now || now.id === after.id || !differsFrom(after, now)
-    );
-  };
+  const isSure = ({ onlyMarks, after }: JournalStep['writes'][number]) =>
+    !onlyMarks || !onlyLooksAlike(after, found);
   const touched = await mapPaced(journal.steps, step => {
     const people = peopleOf(step);
     const records = people.flatMap(person => person.traces);
@@ -178,7 +179,8 @@ export async function returnMarks(
     for (const { traces, marks } of people) {
       // A group that was deleted since stays deleted.
       const groups = marks.groups.filter(({ id = '' }) => groupIds.has(id));
-      give(traces, { ...marks, groups });
+      const surest = traces.filter(trace => !onlyLooksAlike(trace, putBack));
+      give([...surest, ...traces], { ...marks, groups });
     }
     give(records, beyond(uniteMarks(known), uniteMarks(current)));
     return people;

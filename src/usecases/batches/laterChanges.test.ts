@@ -9,6 +9,7 @@ import { everythingOn } from '../../../test/support/killablePhone';
 import { person } from '../../../test/support/people';
 import { startCore, testPhone } from '../../../test/support/testPhone';
 import { planDelete } from '../../domain/batches/planDelete';
+import { planMove } from '../../domain/batches/planMove';
 import { planMerge } from '../../domain/merging/planMerge';
 import { saveIfChanged } from '../../sync/autoSave';
 import { listBackups } from '../backups/catalog';
@@ -121,6 +122,23 @@ test('Undo of a restored star leaves the star of a look-alike', async () => {
   await star(core, (await readBook(core)).contacts);
   await undoBatch(core, id);
   expect(await recordsOn(phone)).toMatchObject([starred]);
+});
+
+test('Undo returns a star to the card that it puts back, not to a look-alike of its linked card', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [
+      person('Anna Ruiz', { mobile, linkKey: 'a', star: 0 }),
+      person('Ana Ruiz', { mobile, linkKey: 'a', account: 'local' }),
+    ],
+  });
+  const { local, work } = phone.contacts.accounts;
+  const { id } = await runBatch(core, planMove(everyone(core), local, work));
+  await runBatch(core, planDelete(everyone(core)));
+  await phone.contacts.add([person('Anna Ruiz', { mobile, jobTitle: 'Chef' })]);
+  await undoBatch(core, id);
+  expect((await recordsOn(phone)).filter(one => one.favorite)).toMatchObject([
+    { name: 'Ana Ruiz' },
+  ]);
 });
 
 test('Undo learns which of several accounts refuses, and then gets through', async () => {
