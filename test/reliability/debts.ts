@@ -20,7 +20,7 @@ export interface Debt {
   expendable: Fact[];
   /** The values of which a merge left fewer copies, so that one stands for several. */
   absorbed: Fact[];
-  /** The traits of each contact of linked records that a batch touched. */
+  /** The traits of each contact of linked records that a batch touched or copied. */
   kin: string[][];
 }
 
@@ -66,6 +66,11 @@ export function debtOfBatch(
   const unchanged = after.records.map(key);
   const touched = before.records.filter(one => !unchanged.includes(key(one)));
   const people = touched.flatMap(record => holderOf(record, before) ?? []);
+  const copied =
+    kind === 'move' ? multiplied(before, after).map(({ what }) => what) : [];
+  const sources = before.people.filter(({ records }) =>
+    records.some(({ tokens }) => tokens.every(token => copied.includes(token))),
+  );
   return {
     name: `undoing a ${kind}`,
     facts: factsOf(touched, people),
@@ -75,7 +80,7 @@ export function debtOfBatch(
       ...(kind === 'restore' ? restored(before, after) : []),
     ],
     absorbed: kind === 'merge' ? multiplied(after, before) : [],
-    kin: people.flatMap(one =>
+    kin: [...people, ...sources].flatMap(one =>
       one.records.length > 1 ? [[...one.traits]] : [],
     ),
   };

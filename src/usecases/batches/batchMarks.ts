@@ -149,7 +149,10 @@ export async function returnMarks(
 ) {
   const { give, reset, write } = createAllotment(core, putBack);
   const marksOf = await readMarks(core);
-  const groupIds = new Set(core.groups.getState().map(group => group.id));
+  const exists = ({ id, name }: Marks['groups'][number]) =>
+    core.groups
+      .getState()
+      .some(group => group.id === id || group.name === name);
   const owners = new Map(
     journal.people.flatMap(p => p.traces.map(({ id }) => [id, p] as const)),
   );
@@ -177,8 +180,8 @@ export async function returnMarks(
       ),
     );
     for (const { traces, marks } of people) {
-      // A group that was deleted since stays deleted.
-      const groups = marks.groups.filter(({ id = '' }) => groupIds.has(id));
+      // A group that was deleted since stays deleted, unless it is back under its name.
+      const groups = marks.groups.filter(exists);
       const surest = traces.filter(trace => !onlyLooksAlike(trace, putBack));
       give([...surest, ...traces], { ...marks, groups });
     }

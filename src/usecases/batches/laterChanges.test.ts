@@ -16,6 +16,7 @@ import { listBackups } from '../backups/catalog';
 import { readSavedCards } from '../backups/openBackup';
 import { readBook } from '../book/readBook';
 import { star } from '../favorites/stars';
+import { createGroup, deleteGroup } from '../groups/editGroups';
 import { listBatches } from './journals';
 import { runBatch } from './runBatch';
 import { undoBatch } from './undoBatch';
@@ -139,6 +140,17 @@ test('Undo returns a star to the card that it puts back, not to a look-alike of 
   expect((await recordsOn(phone)).filter(one => one.favorite)).toMatchObject([
     { name: 'Ana Ruiz' },
   ]);
+});
+
+test('Undo keeps a card in a group that was deleted and made again', async () => {
+  const { core, phone } = await testPhone({
+    contacts: [person('Ana Ruiz', { mobile, groups: ['Team'] }), ana],
+  });
+  const { id } = await runBatch(core, merging(everyone(core)));
+  await deleteGroup(core, core.groups.getState()[0]);
+  await createGroup(core, 'Team', everyone(core));
+  await undoBatch(core, id);
+  expect((await everythingOn(phone)).groups).toEqual([['Team', 1]]);
 });
 
 test('Undo learns which of several accounts refuses, and then gets through', async () => {
