@@ -85,6 +85,9 @@ function createAllotment(core: Core, located: Located) {
   };
 }
 
+const ownersIn = ({ people }: Journal) =>
+  new Map(people.flatMap(p => p.traces.map(({ id }) => [id, p] as const)));
+
 const marksAddedBy = (step: JournalStep) =>
   step.writes.flatMap(write => write.marks ?? []);
 
@@ -94,6 +97,7 @@ const marksAddedBy = (step: JournalStep) =>
  */
 export async function passMarks(core: Core, journal: Journal, found: Located) {
   const { give, reset, write } = createAllotment(core, found);
+  const owners = ownersIn(journal);
   const deletedBy = new Map<string, JournalStep>();
   for (const step of journal.steps) {
     for (const { id } of step.deletes) deletedBy.set(id, step);
@@ -110,7 +114,9 @@ export async function passMarks(core: Core, journal: Journal, found: Located) {
     const step = stepOf(person);
     if (!step) continue;
     const { traces, marks } = person;
-    give([...writtenBy(step), ...traces], marks);
+    const written = writtenBy(step);
+    const linked = written.flatMap(({ id }) => owners.get(id)?.traces ?? []);
+    give([...written, ...traces, ...linked], marks);
     // A source that stayed keeps them too.
     const stayed = traces.filter(one =>
       step.kept?.some(({ id }) => id === one.id),
@@ -153,9 +159,7 @@ export async function returnMarks(
     core.groups
       .getState()
       .some(group => group.id === id || group.name === name);
-  const owners = new Map(
-    journal.people.flatMap(p => p.traces.map(({ id }) => [id, p] as const)),
-  );
+  const owners = ownersIn(journal);
   const peopleOf = (step: JournalStep) => [
     ...new Set(formerRecords(step).flatMap(({ id }) => owners.get(id) ?? [])),
   ];

@@ -371,3 +371,14 @@ test('the survivor of a killed merge is not taken for its deleted twin under a n
   expect(await recordsOn(phone)).toMatchObject([starred]);
   expect(batches).toMatchObject([{ done: 1 }]);
 });
+
+test('a killed merge’s star goes to a linked card if the survivor’s own is deleted', async () => {
+  const linked = { ...ana, linkKey: 'a' };
+  const { core, phone, recordIds } = await testPhone({
+    contacts: [linked, linked, person('A Ruiz', { mobile, star: 0 })],
+  });
+  await killedAtWrite(phone, 2, () => runBatch(core, merging(everyone(core))));
+  await phone.contacts.remove([recordIds[0]]);
+  await listBatches(await startCore(phone));
+  expect(await recordsOn(phone)).toMatchObject([starred]);
+});
