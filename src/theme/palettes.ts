@@ -1,5 +1,5 @@
 /** A strong colour for text and icons, and the soft ground it stays readable on. */
-export interface Tint {
+interface Tint {
   ink: string;
   ground: string;
 }

@@ -8,8 +8,6 @@ export interface PlacedStep extends Step {
   position: number;
 }
 
-export type Work = ReturnType<typeof chooseWork>;
-
 /** Who is added, who is overwritten, and who only gets a star or groups back. */
 export function chooseWork(
   { missing, doubtful, present }: Preview,
