@@ -85,3 +85,15 @@ test('a version 1 journal of a move that a kill cut short still opens', async ()
     { name: 'Ana Ruiz', containerId, favorite: { order: 0 } },
   ]);
 });
+
+test('a version 1 journal that lists a kept card still brings it back', async () => {
+  const text = readFileSync('test/fixtures/journal-v1-kept.jsonl', 'utf8');
+  const { id } = JSON.parse(text.trim().split('\n')[0]).entries[0].batch;
+  const merged = { mobile: '600111222', email: 'ana@example.com' };
+  const { core, phone } = await testPhone({
+    contacts: [person('Ana Ruiz', merged)],
+  });
+  await phone.files.writeText(`${FOLDER}/${id}.jsonl`, text);
+  await undoBatch(core, id);
+  expect(namesOn(core)).toEqual(['Ana Ruiz', 'Mum']);
+});
