@@ -58,10 +58,11 @@ export function createPersonFinder(
   let byRecord: Map<string, Contact[]> | undefined;
   let byName: Map<string, Contact[]> | undefined;
 
-  const sharedKeys = (ref: PersonRef, contact: Contact) =>
-    refKeys(contact).filter(key => ref.keys.includes(key)).length;
+  const inCommon = ({ keys, prints }: PersonRef, contact: Contact) =>
+    refKeys(contact).filter(key => keys.includes(key)).length +
+    printsOf(contact).filter(print => prints?.includes(print)).length;
   const resembles = (ref: PersonRef, contact: Contact) =>
-    refName(contact) === ref.name || sharedKeys(ref, contact) > 0;
+    refName(contact) === ref.name || inCommon(ref, contact) > 0;
 
   function holderOfRecords({ contactId, recordIds }: PersonRef) {
     const sameId = byId.get(contactId);
@@ -81,14 +82,12 @@ export function createPersonFinder(
     // A card without a name goes by its number or email, so one edit changes both.
     const mayBeEdited = holder && [holder, ...namesakes].every(hasNamelessCard);
     if (identical || mayBeEdited || !isWholeBook) return identical;
-    const inCommon = (contact: Contact) =>
-      sharedKeys(ref, contact) +
-      printsOf(contact).filter(print => prints.includes(print)).length;
     return namesakes
-      .filter(contact => inCommon(contact) > 0)
+      .filter(contact => inCommon(ref, contact) > 0)
       .sort(
         (a, b) =>
-          inCommon(b) - inCommon(a) || refKeys(a).length - refKeys(b).length,
+          inCommon(ref, b) - inCommon(ref, a) ||
+          refKeys(a).length - refKeys(b).length,
       )
       .at(0);
   }

@@ -38,6 +38,23 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(await marked(core)).toEqual(['Ada Twin', 'Diana Park']);
   });
 
+  test('they stay on a linked record when the one that gave the name is deleted', async () => {
+    const mike = person('Mike Hale', { mobile: '600111222' });
+    const { core, phone, recordIds } = await testPhone({
+      platform,
+      contacts: [
+        { ...mike, linkKey: 'one' },
+        {
+          ...person('Ana Ruiz', { star: 0, groups: ['Family'] }),
+          linkKey: 'one',
+        },
+        mike,
+      ],
+    });
+    await phone.contacts.remove([recordIds[0]]);
+    expect(await marked(core)).toEqual(['Ana Ruiz']);
+  });
+
   test('they pass to no twin or namesake, and return with the person', async () => {
     const { core, phone, recordIds } = await testPhone({ platform, contacts });
     await phone.contacts.remove([recordIds[0], recordIds[3]]);
