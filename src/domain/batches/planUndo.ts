@@ -1,5 +1,4 @@
-import { cardKey } from '../contact/fingerprint';
-import { photoKey } from '../contact/fingerprint';
+import { cardKey, photoKey } from '../contact/fingerprint';
 import type { ContactRecord } from '../contact/types';
 import { missingValues } from '../merging/missingValues';
 import { differsFrom, type Journal, type JournalStep } from './journal';
